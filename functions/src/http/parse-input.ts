@@ -1,0 +1,15 @@
+import * as z from 'zod';
+
+import { ApiError } from '@/domain/api/errors';
+
+const MAX_MESSAGE_LENGTH = 1000;
+
+/** Throws `invalid_request`, naming each offending field, when `input` does not match. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new ApiError('invalid_request', z.prettifyError(result.error).slice(0, MAX_MESSAGE_LENGTH));
+}

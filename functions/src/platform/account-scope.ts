@@ -1,0 +1,35 @@
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+
+/** Stored as `schemaVersion` on every Firestore record. */
+export const SCHEMA_VERSION = 1;
+
+/** Every collection under `accounts/<accountId>`. */
+export const ACCOUNT_COLLECTION_NAMES = [
+  'settings',
+  'usage',
+  'deviceTokens',
+  'uploads',
+  'pages',
+  'annotations',
+  'documents',
+  'signatures',
+  'outgoingFaxes',
+  'deliveries',
+  'attempts',
+  'incomingFaxes',
+  'entries',
+] as const;
+
+export function getAccountCollection<StoredRecord>(
+  firestore: Firestore,
+  accountId: string,
+  name: (typeof ACCOUNT_COLLECTION_NAMES)[number],
+): CollectionReference<StoredRecord> {
+  const collection = firestore.collection('accounts').doc(accountId).collection(name);
+  return collection as CollectionReference<StoredRecord>;
+}
+
+/** The FileStore directory that holds all of an account's files. */
+export function getAccountDirectory(accountId: string): string {
+  return `accounts/${accountId}`;
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import express from 'express';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createDiskFileStore } from '@/dev/server/disk-file-store';
+import { createApiApp } from '@/functions/src/http/api-app';
+import type { LogFields, ServerContext } from '@/functions/src/platform/server-context';
+import { readServerSettings } from '@/functions/src/platform/settings';
+import type { WakeUp } from '@/functions/src/platform/wake-up-queue';
+
+import { type GoogleIdentity, signInApiUser } from './api-user';
+import { ManualClock } from './manual-clock';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Serves the real handlers on a loopback port, with an empty Firestore project of their own. */
+export async function startTestServer(environment: Record<string, string> = {}) {
+  const { FIREBASE_AUTH_EMULATOR_HOST: authEmulatorHost, FIRESTORE_EMULATOR_HOST } = process.env;
+  if (!authEmulatorHost || !FIRESTORE_EMULATOR_HOST) {
+    throw new Error('FIREBASE_AUTH_EMULATOR_HOST and FIRESTORE_EMULATOR_HOST must be set');
+  }
+  process.env.METADATA_SERVER_DETECTION = 'none';
+
+  // The Auth emulator signs users in to its default project only.
+  const authApp = initializeApp({ projectId: 'demo-hoopoe' }, randomUUID());
+  const dataApp = initializeApp({ projectId: `demo-${randomUUID().slice(0, 18)}` }, randomUUID());
+  const fileDirectory = await mkdtemp(join(tmpdir(), 'hoopoe-files-'));
+  const httpApp = express();
+  const httpServer = httpApp.listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const origin = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const apiUrl = `${origin}/api`;
+
+  const clock = new ManualClock();
+  const pendingWakeUps: { wakeUp: WakeUp; dueAt: number }[] = [];
+  const logRecords: { level: string; message: string; fields?: LogFields }[] = [];
+  const createLogMethod = (level: string) => (message: string, fields?: LogFields) => {
+    logRecords.push({ level, message, fields });
+  };
+
+  const context = {
+    firestore: getFirestore(dataApp),
+    auth: getAuth(authApp),
+    fileStore: createDiskFileStore(fileDirectory),
+    wakeUpQueue: {
+      async enqueueWakeUp(wakeUp, dueAt) {
+        pendingWakeUps.push({ wakeUp, dueAt });
+      },
+    },
+    clock,
+    logger: {
+      info: createLogMethod('info'),
+      warn: createLogMethod('warn'),
+      error: createLogMethod('error'),
+    },
+    settings: readServerSettings({ CARRIER_FUNCTION_URL: `${origin}/carrier`, ...environment }),
+  } as ServerContext;
+  httpApp.use('/api', createApiApp(context));
+
+  const signInUser = (identity?: GoogleIdentity) =>
+    signInApiUser({ apiUrl, authEmulatorHost }, identity);
+
+  return {
+    context,
+    apiUrl,
+    fileDirectory,
+    clock,
+    pendingWakeUps,
+    logRecords,
+    signInUser,
+    /** Signs a new user in and creates the account. */
+    async createUser() {
+      const user = await signInUser();
+      const { account } = await user.call('createAccount', {});
+      return { ...user, account };
+    },
+    async close() {
+      httpServer.closeAllConnections();
+      httpServer.close();
+      await Promise.all([deleteApp(authApp), deleteApp(dataApp)]);
+      await rm(fileDirectory, { recursive: true, force: true });
+    },
+  };
+}
