@@ -16,13 +16,17 @@ import type { LogFields, ServerContext } from '@/functions/src/platform/server-c
 import { readServerSettings } from '@/functions/src/platform/settings';
 import type { WakeUp } from '@/functions/src/platform/wake-up-queue';
 
+import { FakeCarrier, type FakeCarrierOptions } from '../carrier/fake-carrier';
 import { type GoogleIdentity, signInApiUser } from './api-user';
 import { ManualClock } from './manual-clock';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Serves the real handlers on a loopback port, with an empty Firestore project of their own. */
-export async function startTestServer(environment: Record<string, string> = {}) {
+export async function startTestServer(
+  environment: Record<string, string> = {},
+  carrierOptions: Omit<FakeCarrierOptions, 'clock'> = {},
+) {
   const { FIREBASE_AUTH_EMULATOR_HOST: authEmulatorHost, FIRESTORE_EMULATOR_HOST } = process.env;
   if (!authEmulatorHost || !FIRESTORE_EMULATOR_HOST) {
     throw new Error('FIREBASE_AUTH_EMULATOR_HOST and FIRESTORE_EMULATOR_HOST must be set');
@@ -40,13 +44,14 @@ export async function startTestServer(environment: Record<string, string> = {}) 
   const apiUrl = `${origin}/api`;
 
   const clock = new ManualClock();
+  const carrier = new FakeCarrier({ clock, ...carrierOptions });
   const pendingWakeUps: { wakeUp: WakeUp; dueAt: number }[] = [];
   const logRecords: { level: string; message: string; fields?: LogFields }[] = [];
   const createLogMethod = (level: string) => (message: string, fields?: LogFields) => {
     logRecords.push({ level, message, fields });
   };
 
-  const context = {
+  const context: ServerContext = {
     firestore: getFirestore(dataApp),
     auth: getAuth(authApp),
     fileStore: createDiskFileStore(fileDirectory),
@@ -55,6 +60,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
         pendingWakeUps.push({ wakeUp, dueAt });
       },
     },
+    carrier,
     clock,
     logger: {
       info: createLogMethod('info'),
@@ -62,7 +68,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
       error: createLogMethod('error'),
     },
     settings: readServerSettings({ CARRIER_FUNCTION_URL: `${origin}/carrier`, ...environment }),
-  } as ServerContext;
+  };
   httpApp.use('/api', createApiApp(context));
 
   const signInUser = (identity?: GoogleIdentity) =>
@@ -72,6 +78,7 @@ export async function startTestServer(environment: Record<string, string> = {}) 
     context,
     apiUrl,
     fileDirectory,
+    carrier,
     clock,
     pendingWakeUps,
     logRecords,
