@@ -37,5 +37,9 @@ export const deliveryCalls = {
     /** `inCallCount` is the number of targeted recipients whose call had already started. */
     response: jobResponseSchema.extend({ inCallCount: countSchema }),
   },
-  resendNow: { request: jobTargetSchema, response: jobResponseSchema },
+  resendNow: {
+    /** A repeat with the same `requestId` makes no second call, even if the first has failed. */
+    request: jobTargetSchema.extend({ requestId: idSchema.optional() }),
+    response: jobResponseSchema,
+  },
 };

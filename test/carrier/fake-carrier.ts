@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { isCallInProgress } from '@/domain/delivery/call-status';
 import type {
   CallStatus,
   CallbackHint,
@@ -127,8 +128,7 @@ export class FakeCarrier implements Carrier {
   }
 
   isCallActive(call: FakeCall): boolean {
-    const { state } = this.getCallStatus(call);
-    return state !== 'ended' && state !== 'lost';
+    return isCallInProgress(this.getCallStatus(call));
   }
 
   /** Adds a finished incoming call, and returns its `inboundId`. */

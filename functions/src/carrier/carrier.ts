@@ -1,4 +1,6 @@
-import type { AttemptResult } from '@/domain/models/delivery';
+import type { CallStatus } from '@/domain/delivery/call-status';
+
+export type { CallStatus };
 
 export interface OutgoingCall {
   /** The idempotency key. Matches `[A-Za-z0-9_]{1,100}` and is unique across accounts. */
@@ -14,17 +16,6 @@ export interface OutgoingCall {
   documentUrl: string;
   documentByteCount: number;
 }
-
-export type CallStatus =
-  /** The carrier has no record of the attempt, so `send` with the same id is safe. */
-  | { state: 'not_found' }
-  | { state: 'dialing' }
-  /** Telefax mode: answered, and no fax tone yet. */
-  | { state: 'awaiting_start' }
-  | { state: 'transmitting'; pagesSent: number }
-  | { state: 'ended'; result: AttemptResult; pagesSent: number; durationSec: number }
-  /** The call is over, but its outcome was never recorded. The fax may have arrived. */
-  | { state: 'lost' };
 
 /** A request to `<carrier function URL>/callback/...`. */
 export interface CallbackRequest {
