@@ -20,6 +20,22 @@ export const ACCOUNT_COLLECTION_NAMES = [
   'entries',
 ] as const;
 
+/** Every top-level collection other than `accounts`. No client can read or write them. */
+export const SERVER_COLLECTION_NAMES = [
+  'accountDeletions',
+  'counters',
+  'discardedFiles',
+  'faxNumbers',
+  'unassignedFaxes',
+] as const;
+
+export function getServerCollection<StoredRecord>(
+  firestore: Firestore,
+  name: (typeof SERVER_COLLECTION_NAMES)[number],
+): CollectionReference<StoredRecord> {
+  return firestore.collection(name) as CollectionReference<StoredRecord>;
+}
+
 export function getAccountCollection<StoredRecord>(
   firestore: Firestore,
   accountId: string,

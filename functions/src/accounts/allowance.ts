@@ -1,0 +1,77 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+
+import { ApiError } from '@/domain/api/errors';
+import { DAY_MS } from '@/domain/limits';
+
+import { SCHEMA_VERSION, getAccountCollection } from '../platform/account-scope';
+import type { ServerContext } from '../platform/server-context';
+import type { DailyAllowance } from '../platform/settings';
+import type { AccountRecord } from './account-record';
+
+export type AllowanceName = keyof DailyAllowance;
+
+/** Stored at `usage/<AllowanceName>`. One record each, so uploads never contend with calls. */
+interface UsageRecord {
+  schemaVersion: number;
+  /** Midnight UTC at the start of the day that `usedAmount` counts. */
+  dayStartedAt: number;
+  usedAmount: number;
+}
+
+/** Today's state of one allowance, valid within the transaction that read it. */
+export interface Allowance {
+  name: AllowanceName;
+  limit: number;
+  usedAmount: number;
+  dayStartedAt: number;
+  usageRef: DocumentReference<UsageRecord>;
+}
+
+/** The read half: call it before the transaction's first write. */
+export async function readAllowance(
+  { firestore, clock, settings }: ServerContext,
+  transaction: Transaction,
+  account: AccountRecord,
+  name: AllowanceName,
+): Promise<Allowance> {
+  const usageRef = getAccountCollection<UsageRecord>(firestore, account.id, 'usage').doc(name);
+  const usage = (await transaction.get(usageRef)).data();
+  const dayStartedAt = Math.floor(clock.now() / DAY_MS) * DAY_MS;
+  return {
+    name,
+    limit: account.dailyAllowance?.[name] ?? settings.dailyAllowance[name],
+    usedAmount: usage?.dayStartedAt === dayStartedAt ? usage.usedAmount : 0,
+    dayStartedAt,
+    usageRef,
+  };
+}
+
+export function hasAllowance(allowance: Allowance, amount: number): boolean {
+  return allowance.usedAmount + amount <= allowance.limit;
+}
+
+/** Throws `allowance_exceeded` when `amount` is more than what remains today. */
+export function assertAllowance(allowance: Allowance, amount: number): void {
+  if (hasAllowance(allowance, amount)) return;
+  const { name, limit, usedAmount, dayStartedAt } = allowance;
+  throw new ApiError(
+    'allowance_exceeded',
+    `The daily ${name} allowance is ${limit}: ${usedAmount} used, ${amount} requested`,
+    { allowance: name, limit, resetsAt: dayStartedAt + DAY_MS },
+  );
+}
+
+/** The write half. Throws as `assertAllowance` does; repeated charges accumulate in `allowance`. */
+export function chargeAllowance(
+  transaction: Transaction,
+  allowance: Allowance,
+  amount: number,
+): void {
+  assertAllowance(allowance, amount);
+  allowance.usedAmount += amount;
+  transaction.set(allowance.usageRef, {
+    schemaVersion: SCHEMA_VERSION,
+    dayStartedAt: allowance.dayStartedAt,
+    usedAmount: allowance.usedAmount,
+  });
+}

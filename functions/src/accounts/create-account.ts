@@ -1,0 +1,49 @@
+import { ApiError } from '@/domain/api/errors';
+import { type Account, INITIAL_SEND_DEFAULTS, accountSchema } from '@/domain/models/account';
+
+import type { Caller } from '../http/handler-types';
+import { SCHEMA_VERSION } from '../platform/account-scope';
+import type { ServerContext } from '../platform/server-context';
+import { type AccountRecord, findAccount, getAccountRef } from './account-record';
+import { getDeletionCollection } from './delete-account';
+import { assignIncomingNumber } from './number-pool';
+
+function insertAccount(
+  { firestore, clock }: ServerContext,
+  caller: Caller,
+): Promise<AccountRecord> {
+  const { accountId, googleSub, displayName } = caller;
+  return firestore.runTransaction(async (transaction) => {
+    const existingAccount = await findAccount(firestore, accountId, transaction);
+    if (existingAccount) return existingAccount;
+    if ((await transaction.get(getDeletionCollection(firestore).doc(accountId))).exists) {
+      throw new ApiError('unauthenticated', 'The ID token belongs to a deleted account');
+    }
+
+    const account: AccountRecord = {
+      schemaVersion: SCHEMA_VERSION,
+      id: accountId,
+      googleSub,
+      displayName,
+      incomingFaxNumber: null,
+      createdAt: clock.now(),
+      sendDefaults: INITIAL_SEND_DEFAULTS,
+      canSend: true,
+    };
+    transaction.set(getAccountRef(firestore, accountId), account);
+    return account;
+  });
+}
+
+/** The app calls this on each launch, so an account that has its number costs one read. */
+export async function createAccount(context: ServerContext, caller: Caller): Promise<Account> {
+  const account =
+    (await findAccount(context.firestore, caller.accountId)) ??
+    (await insertAccount(context, caller));
+  const incomingFaxNumber =
+    account.incomingFaxNumber ?? (await assignIncomingNumber(context, account.id));
+  if (incomingFaxNumber === null) {
+    context.logger.error('No incoming number is available', { accountId: account.id });
+  }
+  return accountSchema.parse({ ...account, incomingFaxNumber });
+}
