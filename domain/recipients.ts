@@ -4,7 +4,8 @@ import { MAX_RECIPIENT_COUNT } from './limits';
 import { normalizeNumberText } from './numbers/number-text';
 import { type Rejection, parseRecipient } from './numbers/parse-recipient';
 
-export { isLikelySwitchboard, normalizeCallerId } from './numbers/fax-number';
+export { normalizeCallerId } from './numbers/caller-id';
+export { isLikelySwitchboard } from './numbers/fax-number';
 export { extractDigits, normalizeDigits } from './numbers/number-text';
 export type { RecipientProblemReason } from './numbers/parse-recipient';
 
@@ -20,9 +21,10 @@ export interface ParsedRecipients {
   problems: RecipientProblem[];
 }
 
-/** A dialling pause (`,,12`) and a separator before `ext` belong to the number before them. */
-const LIST_ITEM = /(?:,,(?=\d{1,6}\b(?![ .-]\d))|[,;](?= ?ext)|[^,;،؛、|\t\n\r\u2028\u2029])+/gi;
-const WORD_SEPARATOR = / (?:and|or|&|و|یا) |[ /]+/i;
+/** A dialling pause (`,,12`) and a separator before an extension belong to the number before them. */
+const LIST_ITEM =
+  /(?:,,(?=\d{1,6}\b(?![ .-]\d))|[,;،](?= ?(?:ext|داخل))|[^,;،؛、|\t\n\r\u2028\u2029])+/gi;
+const WORD_SEPARATOR = / (?:and|or|&|-|و|یا) |[ /]+/i;
 const MAX_WORDS_PER_NUMBER = 7;
 /** Holds MAX_RECIPIENT_COUNT numbers that are separated by spaces only. */
 const MAX_ITEM_LENGTH = 600;

@@ -5,7 +5,7 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/max';
 
-import { extractDigits, normalizeNumberText } from './number-text';
+import { extractDigits } from './number-text';
 
 const FAX_CAPABLE_TYPES: NumberType[] = [
   'FIXED_LINE',
@@ -15,10 +15,11 @@ const FAX_CAPABLE_TYPES: NumberType[] = [
   'VOIP',
 ];
 /** Digits and grouping punctuation only: the library would read anything else as an extension. */
-const PLAIN_NUMBER = /^\+?[\d ()./-]+$/;
+export const PLAIN_NUMBER = /^\+?[\d ()./-]+$/;
 const IRAN_FULL_NUMBER_LENGTH = 10;
-const MIN_CALLER_ID_LENGTH = 3;
-const MAX_E164_LENGTH = 15;
+const MAX_SUBSCRIBER_NUMBER_LENGTH = 8;
+/** No area code has five digits without its trunk prefix, so such a first group is not one. */
+const LONG_FIRST_GROUP = /^\d{5,}\D+\d{1,4}$/;
 
 /** Returns null unless the whole of `text` is one valid number. */
 export function parseValidNumber(text: string, country?: CountryCode): PhoneNumber | null {
@@ -38,29 +39,6 @@ export function isLikelySwitchboard(e164Number: string): boolean {
     phoneNumber?.country === 'IR' && phoneNumber.nationalNumber.length < IRAN_FULL_NUMBER_LENGTH
   );
 }
-
-/**
- * Returns `callerId` as E.164, reading a national form in the country of `calledNumber`. An invalid
- * number is returned as bare digits, and a withheld one as null.
- */
-export function normalizeCallerId(callerId: string, calledNumber: string): string | null {
-  // A SIP identity has the form `"Name" <sip:number@host>`.
-  const [text] = normalizeNumberText(callerId)
-    .replace(/^[^<]*</, '')
-    .replace(/^(sips?|tel):/i, '')
-    .split(/[@;>]/);
-  const digits = extractDigits(text);
-  const hasPlausibleLength =
-    digits.length >= MIN_CALLER_ID_LENGTH && digits.length <= MAX_E164_LENGTH;
-
-  const phoneNumber = parseValidNumber(text, parsePhoneNumberFromString(calledNumber)?.country);
-  if (phoneNumber && !isMissingAreaCode(text, phoneNumber)) return phoneNumber.number;
-  return PLAIN_NUMBER.test(text) && hasPlausibleLength && Number(digits) > 0 ? digits : null;
-}
-
-const MAX_SUBSCRIBER_NUMBER_LENGTH = 8;
-/** No area code has five digits without its trunk prefix, so such a first group is not one. */
-const LONG_FIRST_GROUP = /^\d{5,}\D+\d{1,4}$/;
 
 /**
  * Returns true when `text` has no trunk prefix and may be a subscriber number, whose first digits

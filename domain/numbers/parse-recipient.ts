@@ -37,10 +37,10 @@ const LEADING_LABEL = /^[^\d+]+/;
 const TRAILING_LABEL = /(\d)[ .)\]>"'”’»][^\d+]*$/;
 const SPREADSHEET_DECIMAL = /^\+?\d+(\.0{1,2}|(\.\d+)?e\+?\d+)$/i;
 const EXTENSION_SUFFIX =
-  /^(.*\d)[ (,;-]*(?:ext(?:ension|n)?|x|p|w|داخل[یي]|#|\*|,,|\()[ .:=]*\d{1,6}$/i;
+  /^(.*\d)[ (,;،-]*(?:ext(?:ension|n)?|x|p|w|داخل[یي]|#|\*|,,|\()[ .:=]*\d{1,6}$/i;
 const RANGE_SUFFIX = /^(.*\d) ?(?:~|to|تا|ال[یي]) ?(\d{1,4})$/i;
 /** A short group after a long one is a range or an extension, not ordinary grouping. */
-const SHORT_SUFFIX = /^(.*\d{5}) ?[/-] ?(\d{1,3})$/;
+const SHORT_SUFFIX = /^(.*\d{5})[ /-]+(\d{1,3})$/;
 /** In these countries, the digits after a hyphen are dialled as part of the number. */
 const DIRECT_DIAL_COUNTRIES: (CountryCode | undefined)[] = ['DE', 'AT', 'LU'];
 const TEHRAN_AREA_CODE = '021';
@@ -101,8 +101,9 @@ function explainInvalidNumber(text: string, country?: CountryCode): Rejection {
 
   const lengthError = validatePhoneNumberLength(text, country);
   if (lengthError === 'TOO_LONG') return reject('too_long');
-  if (lengthError === 'TOO_SHORT' || lengthError === 'INVALID_LENGTH') return reject('too_short');
-  return reject('invalid');
+  // The library calls a length possible when any type of number in the country has it.
+  const isOneDigitShort = parseValidNumber(`${text}0`, country) !== null;
+  return reject(lengthError === 'TOO_SHORT' || isOneDigitShort ? 'too_short' : 'invalid');
 }
 
 /** Parses one list item that has been through `normalizeNumberText`. */
