@@ -25,7 +25,10 @@ export const SERVER_COLLECTION_NAMES = [
   'accountDeletions',
   'counters',
   'discardedFiles',
+  'endedCalls',
   'faxNumbers',
+  'lines',
+  'numberLocks',
   'unassignedFaxes',
 ] as const;
 
