@@ -4,35 +4,32 @@ import { type Account, INITIAL_SEND_DEFAULTS, accountSchema } from '@/domain/mod
 import type { Caller } from '../http/handler-types';
 import { SCHEMA_VERSION } from '../platform/account-scope';
 import type { ServerContext } from '../platform/server-context';
-import { type AccountRecord, findAccount, getAccountRef } from './account-record';
+import { tryConditionalWrite } from '../platform/write-conflict';
+import { type AccountRecord, findAccount, getAccountRef, requireAccount } from './account-record';
 import { getDeletionCollection } from './delete-account';
 import { assignIncomingNumber } from './number-pool';
 
-function insertAccount(
+async function insertAccount(
   { firestore, clock }: ServerContext,
   caller: Caller,
 ): Promise<AccountRecord> {
   const { accountId, googleSub, displayName } = caller;
-  return firestore.runTransaction(async (transaction) => {
-    const existingAccount = await findAccount(firestore, accountId, transaction);
-    if (existingAccount) return existingAccount;
-    if ((await transaction.get(getDeletionCollection(firestore).doc(accountId))).exists) {
-      throw new ApiError('unauthenticated', 'The ID token belongs to a deleted account');
-    }
+  if ((await getDeletionCollection(firestore).doc(accountId).get()).exists) {
+    throw new ApiError('unauthenticated', 'The ID token belongs to a deleted account');
+  }
 
-    const account: AccountRecord = {
-      schemaVersion: SCHEMA_VERSION,
-      id: accountId,
-      googleSub,
-      displayName,
-      incomingFaxNumber: null,
-      createdAt: clock.now(),
-      sendDefaults: INITIAL_SEND_DEFAULTS,
-      canSend: true,
-    };
-    transaction.set(getAccountRef(firestore, accountId), account);
-    return account;
-  });
+  const account: AccountRecord = {
+    schemaVersion: SCHEMA_VERSION,
+    id: accountId,
+    googleSub,
+    displayName,
+    incomingFaxNumber: null,
+    createdAt: clock.now(),
+    sendDefaults: INITIAL_SEND_DEFAULTS,
+    canSend: true,
+  };
+  const isCreated = await tryConditionalWrite(getAccountRef(firestore, accountId).create(account));
+  return isCreated ? account : requireAccount(firestore, accountId);
 }
 
 /** The app calls this on each launch, so an account that has its number costs one read. */

@@ -1,13 +1,22 @@
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import {
+  type CollectionReference,
+  FieldValue,
+  type Firestore,
+  type Transaction,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 
+import { ApiError } from '@/domain/api/errors';
 import { DAY_MS } from '@/domain/limits';
 
 import { SCHEMA_VERSION, getServerCollection } from '../platform/account-scope';
 import type { ServerContext } from '../platform/server-context';
-import { getAccountRef, requireAccount } from './account-record';
+import { tryConditionalWrite } from '../platform/write-conflict';
+import { getAccountRef } from './account-record';
 
 /** Senders keep dialling a number long after its owner has left. */
 export const NUMBER_QUARANTINE_MS = 180 * DAY_MS;
+const MAX_CLAIM_ATTEMPTS = 50;
 
 /** Stored at `faxNumbers/<E.164 number>`. */
 interface FaxNumberRecord {
@@ -38,54 +47,58 @@ async function fetchPoolNumber(context: ServerContext, poolIndex: number): Promi
   }
 }
 
-/** Writes to `transaction` only when it returns a number. */
-async function takeUnusedNumber(
+async function claimUnusedNumber(
   context: ServerContext,
-  transaction: Transaction,
+  batch: WriteBatch,
+  accountId: string,
 ): Promise<string | null> {
-  const { firestore } = context;
-  const counters = getServerCollection<PoolCounterRecord>(firestore, 'counters');
-  const counter = await transaction.get(counters.doc('numberPool'));
+  const counters = getServerCollection<PoolCounterRecord>(context.firestore, 'counters');
+  const counter = await counters.doc('numberPool').get();
 
   for (let poolIndex = counter.data()?.nextPoolIndex ?? 0; ; poolIndex++) {
     const number = await fetchPoolNumber(context, poolIndex);
     if (number === null) return null;
-    // The operator may have reordered the pool, or listed a number twice.
-    if ((await transaction.get(getFaxNumberCollection(firestore).doc(number))).exists) continue;
-    transaction.set(counter.ref, { schemaVersion: SCHEMA_VERSION, nextPoolIndex: poolIndex + 1 });
+    const numberRef = getFaxNumberCollection(context.firestore).doc(number);
+    // The counter is only a starting point: it can lag, and the operator can reorder the pool.
+    if ((await numberRef.get()).exists) continue;
+    batch.create(numberRef, { schemaVersion: SCHEMA_VERSION, accountId });
+    batch.set(counter.ref, { schemaVersion: SCHEMA_VERSION, nextPoolIndex: poolIndex + 1 });
     return number;
   }
 }
 
-async function findReusableNumber(
+async function claimReusableNumber(
   { firestore, clock }: ServerContext,
-  transaction: Transaction,
+  batch: WriteBatch,
+  accountId: string,
 ): Promise<string | null> {
   const query = getFaxNumberCollection(firestore).where('reusableAt', '<=', clock.now()).limit(1);
-  return (await transaction.get(query)).docs[0]?.id ?? null;
+  const [record] = (await query.get()).docs;
+  if (!record) return null;
+  const changes = { accountId, reusableAt: FieldValue.delete() };
+  batch.update(record.ref, changes, { lastUpdateTime: record.updateTime });
+  return record.id;
 }
 
 /** Returns the account's number, assigning one if it has none. Null means the pool is empty. */
-export function assignIncomingNumber(
+export async function assignIncomingNumber(
   context: ServerContext,
   accountId: string,
 ): Promise<string | null> {
-  const { firestore } = context;
-  return firestore.runTransaction(async (transaction) => {
-    const account = await requireAccount(firestore, accountId, transaction);
-    if (account.incomingFaxNumber !== null) return account.incomingFaxNumber;
+  for (let attemptIndex = 0; attemptIndex < MAX_CLAIM_ATTEMPTS; attemptIndex++) {
+    const account = await getAccountRef(context.firestore, accountId).get();
+    const currentNumber = account.data()?.incomingFaxNumber ?? null;
+    if (!account.exists || currentNumber !== null) return currentNumber;
 
-    const number =
-      (await takeUnusedNumber(context, transaction)) ??
-      (await findReusableNumber(context, transaction));
-    if (number === null) return null;
-    transaction.set(getFaxNumberCollection(firestore).doc(number), {
-      schemaVersion: SCHEMA_VERSION,
-      accountId,
-    });
-    transaction.update(getAccountRef(firestore, accountId), { incomingFaxNumber: number });
-    return number;
-  });
+    const batch = context.firestore.batch();
+    const incomingFaxNumber =
+      (await claimUnusedNumber(context, batch, accountId)) ??
+      (await claimReusableNumber(context, batch, accountId));
+    if (incomingFaxNumber === null) return null;
+    batch.update(account.ref, { incomingFaxNumber }, { lastUpdateTime: account.updateTime });
+    if (await tryConditionalWrite(batch.commit())) return incomingFaxNumber;
+  }
+  throw new ApiError('server_busy', `${MAX_CLAIM_ATTEMPTS} number claims in a row conflicted`);
 }
 
 export function quarantineNumber(
