@@ -13,7 +13,6 @@ const ESM_PACKAGES = [
   'uint8array-extras',
   '@tokenizer',
   '@borewit',
-  '@formatjs',
 ];
 const NATIVE_PACKAGES = [
   'react-native',

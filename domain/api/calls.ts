@@ -15,3 +15,6 @@ export type CallResponse<Name extends CallName> = z.output<(typeof apiCalls)[Nam
 
 /** Response header with the server's time in epoch milliseconds; device clocks can be wrong. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** Answers 204 without a token; the app's reachability probe. */
+export const HEALTH_PATH = '/health';

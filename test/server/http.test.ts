@@ -32,8 +32,9 @@ test('a body over 1 MB returns request_too_large', async () => {
   expect((await response.json()).error.code).toBe('request_too_large');
 });
 
-test('every response carries the server time', async () => {
-  const response = await postJson('/listFaxes', '{}');
+test('the response to a call carries the server time', async () => {
+  const { idToken } = await server.signInUser();
+  const response = await postJson('/createAccount', '{}', { authorization: `Bearer ${idToken}` });
   expect(response.headers.get(SERVER_TIME_HEADER)).toBe(String(server.clock.now()));
 });
 

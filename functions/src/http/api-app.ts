@@ -2,7 +2,7 @@ import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import * as z from 'zod';
 
-import { type CallName, SERVER_TIME_HEADER, apiCalls } from '@/domain/api/calls';
+import { type CallName, HEALTH_PATH, SERVER_TIME_HEADER, apiCalls } from '@/domain/api/calls';
 import { ApiError } from '@/domain/api/errors';
 import { MEGABYTE } from '@/domain/limits';
 import { idSchema } from '@/domain/models/primitives';
@@ -18,28 +18,29 @@ const MAX_BODY_BYTES = MEGABYTE;
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 const pathParamsSchema = z.record(z.string(), idSchema);
 
-function createCommonMiddleware(context: ServerContext): RequestHandler {
-  return (request, response, next) => {
-    response.set({
-      [SERVER_TIME_HEADER]: String(context.clock.now()),
-      // The app keeps its own per-account cache; an HTTP cache would outlive sign-out.
-      'Cache-Control': 'no-store',
-      'X-Content-Type-Options': 'nosniff',
-    });
-    // Cloud Functions parses the body before this app runs, so the parsers' limits do not apply.
-    if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
-      throw new ApiError('request_too_large', `The request body exceeds ${MAX_BODY_BYTES} bytes`);
-    }
-    next();
-  };
-}
+const applyCommonRules: RequestHandler = (request, response, next) => {
+  response.set({
+    // The app keeps its own per-account cache; an HTTP cache would outlive sign-out.
+    'Cache-Control': 'no-store',
+    'X-Content-Type-Options': 'nosniff',
+  });
+  // Cloud Functions parses the body before this app runs, so the parsers' limits do not apply.
+  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
+    throw new ApiError('request_too_large', `The request body exceeds ${MAX_BODY_BYTES} bytes`);
+  }
+  next();
+};
 
 function createCallEndpoint(context: ServerContext, name: CallName): RequestHandler {
   const handleCall = callHandlers[name] as CallHandler<CallName>;
   return async (request, response) => {
     const caller = await authenticateCaller(context.auth, request.headers.authorization);
     const input = parseInput(apiCalls[name].request, request.body ?? {});
-    response.json(await handleCall(context, caller, input));
+    const output = await handleCall(context, caller, input).finally(() => {
+      // Set after the handler, which can take seconds, so that the time is current.
+      response.set(SERVER_TIME_HEADER, String(context.clock.now()));
+    });
+    response.json(output);
   };
 }
 
@@ -65,10 +66,11 @@ export function createApiApp(context: ServerContext): Express {
       exposedHeaders: [SERVER_TIME_HEADER],
       maxAge: PREFLIGHT_MAX_AGE_SEC,
     }),
-    createCommonMiddleware(context),
+    applyCommonRules,
     express.json({ limit: MAX_BODY_BYTES }),
     express.raw({ limit: MAX_BODY_BYTES }),
   );
+  app.get(HEALTH_PATH, (_request, response) => response.status(204).end());
   for (const name of Object.keys(callHandlers) as CallName[]) {
     app.post(`/${name}`, createCallEndpoint(context, name));
   }

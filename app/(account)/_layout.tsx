@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Stack } from 'expo-router';
+
+import { AccountGate } from '@/components/shell/account-gate';
+import { SignInRedirect } from '@/components/shell/sign-in-redirect';
+import { SessionProvider } from '@/contexts/session-context';
+import { useAuthStore } from '@/hooks/use-auth-store';
+
+/** A screen opened by a link or a reload has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AccountLayout(): ReactNode {
+  const authState = useAuthStore((store) => store.authState);
+  if (authState.status === 'loading') return null;
+  if (authState.status === 'signed_out') {
+    return <SignInRedirect shouldReturn={authState.reason !== 'requested'} />;
+  }
+  return (
+    <SessionProvider key={authState.accountId} accountId={authState.accountId}>
+      <AccountGate>
+        <Stack screenOptions={{ headerShown: false }} />
+      </AccountGate>
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,67 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Appearance, Platform, StyleSheet, useColorScheme } from 'react-native';
+
+import { useLocales } from 'expo-localization';
+import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+
+import { DirectionView } from '@/components/ui/direction-view';
+import { PALETTES } from '@/constants/colors';
+import { ColorSchemeContext } from '@/contexts/color-scheme-context';
+import { LOCALES, LanguageContext } from '@/contexts/locale-context';
+import { type Language, languageSchema } from '@/domain/models/primitives';
+import { useAppearanceStore } from '@/hooks/use-appearance-store';
+
+function useDeviceLanguage(): Language {
+  const supportedLanguages = useLocales().flatMap(
+    ({ languageCode }) => languageSchema.safeParse(languageCode).data ?? [],
+  );
+  return supportedLanguages[0] ?? 'en';
+}
+
+/** Provides the language, layout direction and color scheme: the user's choice, or the device's. */
+export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
+  const choices = useAppearanceStore((store) => store.choices);
+  const deviceLanguage = useDeviceLanguage();
+  const deviceColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const language = choices.language === 'system' ? deviceLanguage : choices.language;
+  const colorScheme = choices.colorScheme === 'system' ? deviceColorScheme : choices.colorScheme;
+  const { direction } = LOCALES[language];
+  const { paper } = PALETTES[colorScheme];
+
+  // System-drawn parts, such as keyboards, pickers and scroll bars, follow the choice too.
+  useEffect(() => {
+    void setBackgroundColorAsync(paper);
+    if (Platform.OS === 'web') {
+      document.documentElement.lang = language;
+      document.documentElement.style.colorScheme = colorScheme;
+    } else {
+      Appearance.setColorScheme(
+        choices.colorScheme === 'system' ? 'unspecified' : choices.colorScheme,
+      );
+    }
+  }, [choices.colorScheme, colorScheme, language, paper]);
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: paper, card: paper },
+  };
+  return (
+    <LanguageContext value={language}>
+      <ColorSchemeContext value={colorScheme}>
+        <ThemeProvider value={navigationTheme}>
+          <LocaleProvider direction={direction}>
+            <DirectionView direction={direction} style={[styles.root, { backgroundColor: paper }]}>
+              {children}
+            </DirectionView>
+          </LocaleProvider>
+        </ThemeProvider>
+      </ColorSchemeContext>
+    </LanguageContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+
+import { HoopoeMark } from '@/components/sign-in/hoopoe-mark';
+import { SPACE } from '@/constants/layout';
+import { createThemedStyles } from '@/contexts/color-scheme-context';
+import { useLocale } from '@/contexts/locale-context';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+
+import { TabButton } from './tab-button';
+
+export const TABS = [
+  { routeName: 'index', id: 'inbox', icon: 'inbox' },
+  { routeName: 'sent', id: 'sent', icon: 'send' },
+  { routeName: 'archive', id: 'archive', icon: 'inventory-2' },
+  { routeName: 'settings', id: 'settings', icon: 'settings' },
+] as const;
+
+const RAIL_WIDTH = 96;
+
+interface TabBarProps extends BottomTabBarProps {
+  badgeCounts: Partial<Record<(typeof TABS)[number]['id'], number>>;
+}
+
+/** A bottom bar on phones, and a side rail on wide screens. */
+export function TabBar({ state, navigation, insets, badgeCounts }: TabBarProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useLocale();
+  const isRail = useIsWideLayout();
+
+  function selectTab(routeName: string): void {
+    const route = state.routes.find(({ name }) => name === routeName);
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    navigation.navigate(routeName, route?.params);
+  }
+
+  const sideInset = Math.max(insets.left, insets.right);
+  const insetStyle = isRail
+    ? { width: RAIL_WIDTH + sideInset, paddingStart: sideInset, paddingTop: insets.top + SPACE.xs }
+    : { paddingHorizontal: sideInset, paddingBottom: insets.bottom };
+  return (
+    <View role="navigation" style={[styles.container, isRail && styles.rail, insetStyle]}>
+      {isRail && <HoopoeMark size={56} />}
+      <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
+        {TABS.map(({ routeName, id, icon }) => (
+          <TabButton
+            key={id}
+            label={t(`common.tabs.${id}`)}
+            icon={icon}
+            badgeCount={badgeCounts[id] ?? 0}
+            isSelected={state.routes[state.index].name === routeName}
+            onPress={() => selectTab(routeName)}
+            style={!isRail && styles.barTab}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    container: { backgroundColor: colors.raised },
+    rail: { alignItems: 'center', gap: SPACE.md },
+    railTabs: { alignSelf: 'stretch' },
+    barTabs: { flexDirection: 'row' },
+    barTab: { flex: 1 },
+  }),
+);

@@ -1,0 +1,77 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '@/constants/layout';
+import { useColors } from '@/contexts/color-scheme-context';
+import { useLocale } from '@/contexts/locale-context';
+
+import { DirectionView } from './direction-view';
+
+interface OverlayProps extends PropsWithChildren {
+  isVisible: boolean;
+  label: string;
+  placement: 'bottom' | 'center';
+  /** Called for the scrim, Escape and Android's back button. */
+  onClose(): void;
+  /** iOS and web: called once the overlay has left the screen. */
+  onDismiss?(): void;
+}
+
+/** The modal layer under Sheet and Dialog. */
+export function Overlay({
+  isVisible,
+  label,
+  placement,
+  onClose,
+  onDismiss,
+  children,
+}: OverlayProps): ReactNode {
+  const colors = useColors();
+  const { direction } = useLocale();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      visible={isVisible}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, { backgroundColor: colors.scrim }]}
+        >
+          <DirectionView
+            direction={direction}
+            onAccessibilityEscape={onClose}
+            style={[styles.fill, styles[placement], { paddingTop: insets.top + SPACE.xl }]}
+          >
+            <View
+              style={StyleSheet.absoluteFill}
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={onClose}
+            />
+            {children}
+          </DirectionView>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  center: { alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
+});

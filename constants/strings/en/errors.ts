@@ -1,0 +1,42 @@
+import type { ApiErrorCode } from '@/domain/api/errors';
+
+export const errors = {
+  offline: 'No connection',
+  timeout: 'The server took too long to answer.',
+  service_unavailable: 'Service unavailable',
+  server_busy: 'The server is busy. Try again in a moment.',
+  internal: 'Something went wrong. Try again.',
+  invalid_request: 'The server couldn’t understand the request.',
+  invalid_cursor: 'This list is out of date. Refresh it.',
+  unauthenticated: 'Your session has expired. Sign in again.',
+  not_found: 'This item doesn’t exist, or was deleted.',
+  request_too_large: 'The request is too large.',
+
+  cannot_send: 'Your account cannot send faxes right now',
+  destination_not_allowed: 'Faxes can’t be sent to this country.',
+  allowance_exceeded: 'You have reached today’s limit. Try again tomorrow.',
+  invalid_recipient: 'Invalid fax number',
+  schedule_too_soon: 'Choose a time at least 2 minutes from now.',
+  schedule_too_far: 'Choose a time within the next 90 days.',
+
+  too_many_pages: 'A fax can have at most 50 pages.',
+  too_many_bytes: 'A fax can be at most 20 MB.',
+  too_many_pixels: 'This image has too many pixels. Make it smaller and attach it again.',
+  too_many_signatures: 'You can’t save more signatures. Delete one first.',
+  file_empty: 'This file is empty.',
+  file_unsupported: 'This file is not a PDF, JPEG or PNG.',
+  file_unsupported_type: 'This is a {{fileType}} file. Save it as a PDF, JPEG or PNG first.',
+  file_damaged: 'This file is damaged or incomplete.',
+  file_password_protected: 'This PDF needs a password. Save a copy without one first.',
+  render_timeout: 'This file took too long to turn into fax pages.',
+  upload_missing: 'This file needs to be uploaded again.',
+  page_missing: 'The pages need to be prepared again.',
+
+  job_already_started: 'This fax has already started sending.',
+  job_cancelled: 'This fax has been cancelled.',
+  job_not_failed: 'Only a failed fax can be resent.',
+  job_not_final: 'Cancel this fax, or let it finish, before deleting it.',
+  version_conflict: 'This fax was changed on another device.',
+  already_submitted: 'This fax was already sent, before your latest changes.',
+  item_in_use: 'A fax is still using this, so it can’t be deleted yet.',
+} satisfies Record<ApiErrorCode | 'file_unsupported_type', string>;

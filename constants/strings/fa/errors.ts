@@ -1,0 +1,42 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  offline: 'اتصال برقرار نیست',
+  timeout: 'پاسخ سرور بیش از حد طول کشید.',
+  service_unavailable: 'سرویس در دسترس نیست',
+  server_busy: 'سرور شلوغ است. کمی بعد دوباره تلاش کنید.',
+  internal: 'مشکلی پیش آمد. دوباره تلاش کنید.',
+  invalid_request: 'درخواست برای سرور نامفهوم بود.',
+  invalid_cursor: 'این فهرست قدیمی است. آن را تازه کنید.',
+  unauthenticated: 'مهلت ورود شما تمام شده است. دوباره وارد شوید.',
+  not_found: 'این مورد وجود ندارد یا حذف شده است.',
+  request_too_large: 'حجم درخواست بیش از حد است.',
+
+  cannot_send: 'حساب شما در حال حاضر امکان ارسال فکس ندارد',
+  destination_not_allowed: 'ارسال فکس به این کشور ممکن نیست.',
+  allowance_exceeded: 'به سقف امروز رسیده‌اید. فردا دوباره تلاش کنید.',
+  invalid_recipient: 'شمارهٔ فکس نامعتبر است',
+  schedule_too_soon: 'زمانی دست‌کم ۲ دقیقه بعد از اکنون انتخاب کنید.',
+  schedule_too_far: 'زمانی در ۹۰ روز آینده انتخاب کنید.',
+
+  too_many_pages: 'هر فکس حداکثر ۵۰ صفحه دارد.',
+  too_many_bytes: 'حجم هر فکس حداکثر ۲۰ مگابایت است.',
+  too_many_pixels: 'ابعاد این تصویر بیش از حد است. آن را کوچک کنید و دوباره پیوست کنید.',
+  too_many_signatures: 'امضای بیشتری ذخیره نمی‌شود. اول یکی را حذف کنید.',
+  file_empty: 'این فایل خالی است.',
+  file_unsupported: 'این فایل PDF، JPEG یا PNG نیست.',
+  file_unsupported_type: 'این فایل {{fileType}} است. اول آن را به PDF، JPEG یا PNG تبدیل کنید.',
+  file_damaged: 'این فایل خراب یا ناقص است.',
+  file_password_protected: 'این PDF گذرواژه دارد. اول نسخه‌ای بدون گذرواژه ذخیره کنید.',
+  render_timeout: 'تبدیل این فایل به صفحه‌های فکس بیش از حد طول کشید.',
+  upload_missing: 'این فایل باید دوباره بارگذاری شود.',
+  page_missing: 'صفحه‌ها باید دوباره آماده شوند.',
+
+  job_already_started: 'ارسال این فکس شروع شده است.',
+  job_cancelled: 'این فکس لغو شده است.',
+  job_not_failed: 'فقط فکس ناموفق را می‌توان دوباره فرستاد.',
+  job_not_final: 'پیش از حذف، این فکس را لغو کنید یا بگذارید تمام شود.',
+  version_conflict: 'این فکس در دستگاه دیگری تغییر کرده است.',
+  already_submitted: 'این فکس پیش از آخرین تغییرهای شما ارسال شده است.',
+  item_in_use: 'یک فکس هنوز از این مورد استفاده می‌کند و فعلاً حذف نمی‌شود.',
+};

@@ -1,0 +1,3 @@
+import { type Persistence, indexedDBLocalPersistence } from 'firebase/auth';
+
+export const authPersistence: Persistence = indexedDBLocalPersistence;
