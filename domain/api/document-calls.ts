@@ -15,11 +15,14 @@ export const documentCalls = {
     request: z.object({ uploadId: idSchema, byteCount: countSchema }),
     response: z.object({ missingChunkIndexes: z.array(countSchema) }),
   },
-  /** Renders a range of a source's pages. Idempotent: the same input gives the same page ids. */
+  /**
+   * Renders a range of a source's pages. Idempotent: the same input gives the same page ids. A slow
+   * file may return fewer than `pageLimit` pages: continue from `firstPageIndex + pages.length`.
+   */
   renderPages: {
     request: z.object({
       source: pageSourceSchema,
-      /** Applied after the automatic turn of a landscape page. */
+      /** Applied after the automatic anticlockwise turn of a landscape page. */
       rotation: rotationSchema.default(0),
       firstPageIndex: countSchema.default(0),
       pageLimit: z.number().int().min(1).max(MAX_RENDER_BATCH_SIZE).default(MAX_RENDER_BATCH_SIZE),

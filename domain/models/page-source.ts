@@ -6,7 +6,7 @@ import {
   MAX_RECIPIENT_COUNT,
   MAX_TEXT_LENGTH,
 } from '../limits';
-import { e164Schema, fractionSchema, idSchema, languageSchema } from './primitives';
+import { e164Schema, fractionSchema, idSchema, languageSchema, rotationSchema } from './primitives';
 
 const pointSchema = z.object({ x: fractionSchema, y: fractionSchema });
 
@@ -19,6 +19,8 @@ export const photoAdjustmentSchema = z.object({
   filter: z.enum(['black_and_white', 'grey']),
   /** From -1 (lightest) to 1 (darkest); 0 is the default. */
   darkness: z.number().min(-1).max(1),
+  /** The turn chosen in the scanner. Applied before the automatic turn of a landscape page. */
+  uprightRotation: rotationSchema.optional(),
 });
 export type PhotoAdjustment = z.infer<typeof photoAdjustmentSchema>;
 

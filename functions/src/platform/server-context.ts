@@ -2,6 +2,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Carrier } from '../carrier/carrier';
+import type { Renderer } from '../rendering/renderer';
 import type { FileStore } from './file-store';
 import type { ServerSettings } from './settings';
 import type { WakeUpQueue } from './wake-up-queue';
@@ -27,6 +28,7 @@ export interface ServerContext {
   fileStore: FileStore;
   wakeUpQueue: WakeUpQueue;
   carrier: Carrier;
+  renderer: Renderer;
   clock: Clock;
   logger: Logger;
   settings: ServerSettings;

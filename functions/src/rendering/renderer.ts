@@ -1,0 +1,72 @@
+import { availableParallelism } from 'node:os';
+
+import pLimit, { type LimitFunction } from 'p-limit';
+
+import { MAX_WORKERS_PER_FILE, QUEUE_TIMEOUT_MS, TASK_TIMEOUT_MS } from './render-limits';
+import type { TaskArguments, TaskName, TaskResult } from './tasks';
+import type { WorkerPool } from './worker-pool';
+
+export interface RendererOptions {
+  /** The absolute path of the bundle of `worker.ts`. */
+  workerPath: string;
+  taskTimeoutMs?: number;
+}
+
+export interface TaskOptions {
+  /** The tasks of one file never occupy every worker. */
+  fileId?: string;
+  /** The task is refused if this aborts before it starts. Defaults to QUEUE_TIMEOUT_MS from now. */
+  queueSignal?: AbortSignal;
+}
+
+/** Runs all decoding of untrusted input, and all other pixel work, in worker threads. */
+export interface Renderer {
+  runTask<Name extends TaskName>(
+    name: Name,
+    taskArguments: TaskArguments<Name>,
+    options?: TaskOptions,
+  ): Promise<TaskResult<Name>>;
+  close(): Promise<void>;
+}
+
+/** Loads no image library and starts no thread until the first task. */
+export function createRenderer({
+  workerPath,
+  taskTimeoutMs = TASK_TIMEOUT_MS,
+}: RendererOptions): Renderer {
+  const workersPerFile = Math.min(availableParallelism(), MAX_WORKERS_PER_FILE);
+  const limitersByFileId = new Map<string, { limit: LimitFunction; taskCount: number }>();
+  let poolPromise: Promise<WorkerPool> | null = null;
+
+  async function startPool(): Promise<WorkerPool> {
+    const { createWorkerPool } = await import('./worker-pool');
+    return createWorkerPool({ workerPath, workerCount: workersPerFile + 1, taskTimeoutMs });
+  }
+
+  async function limitFileTasks(fileId: string, run: () => Promise<unknown>): Promise<unknown> {
+    const limiter = limitersByFileId.get(fileId) ?? { limit: pLimit(workersPerFile), taskCount: 0 };
+    limitersByFileId.set(fileId, limiter);
+    limiter.taskCount += 1;
+    try {
+      return await limiter.limit(run);
+    } finally {
+      limiter.taskCount -= 1;
+      if (limiter.taskCount === 0) limitersByFileId.delete(fileId);
+    }
+  }
+
+  return {
+    async runTask(
+      name,
+      taskArguments,
+      { fileId, queueSignal = AbortSignal.timeout(QUEUE_TIMEOUT_MS) } = {},
+    ) {
+      const pool = await (poolPromise ??= startPool());
+      const run = (): Promise<unknown> => pool.runTask({ name, taskArguments }, queueSignal);
+      return (await (fileId ? limitFileTasks(fileId, run) : run())) as TaskResult<typeof name>;
+    },
+    async close() {
+      await (await poolPromise)?.close();
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { ApiError } from '@/domain/api/errors';
+import type { Rotation } from '@/domain/models/primitives';
+import { binarizeDocument } from '@/imaging/document/binarize-document';
+import type { GreyImage } from '@/imaging/image';
+
+import { FAX_PAGE_SIZE, getCentredPosition, planPlacement } from '../page-layout';
+import type { SourceFile } from '../source-file';
+import { type OpenPdf, readPdf } from './pdfium';
+
+const FPDF_BITMAP_GRAY = 1;
+const FPDF_ANNOT = 0x01;
+const OPAQUE_WHITE = 0xffffffff;
+
+function drawPage(
+  { library, formHandle }: OpenPdf,
+  pageHandle: number,
+  bitmapHandle: number,
+  rotation: Rotation,
+): void {
+  const aspectRatio =
+    library.FPDF_GetPageWidthF(pageHandle) / library.FPDF_GetPageHeightF(pageHandle);
+  if (!Number.isFinite(aspectRatio) || aspectRatio <= 0) {
+    throw new ApiError('file_damaged', 'A page of the PDF has no area');
+  }
+  const { size, quarterTurns } = planPlacement(aspectRatio, rotation);
+  const { left, top } = getCentredPosition(size);
+  const viewport = [left, top, size.width, size.height, quarterTurns, FPDF_ANNOT] as const;
+  library.FORM_OnAfterLoadPage(pageHandle, formHandle);
+  library.FPDF_RenderPageBitmap(bitmapHandle, pageHandle, ...viewport);
+  library.FPDF_FFLDraw(formHandle, bitmapHandle, pageHandle, ...viewport);
+  library.FORM_OnBeforeClosePage(pageHandle, formHandle);
+}
+
+export function countPdfPages(file: SourceFile): Promise<number> {
+  return readPdf(file, ({ library, documentHandle }) => {
+    const pageCount = library.FPDF_GetPageCount(documentHandle);
+    if (pageCount < 1) throw new ApiError('file_damaged', 'The PDF has no pages');
+    return pageCount;
+  });
+}
+
+export function renderPdfPage(
+  file: SourceFile,
+  pageIndex: number,
+  rotation: Rotation,
+): Promise<GreyImage> {
+  return readPdf(file, (pdf) => {
+    const { library } = pdf;
+    const { width, height } = FAX_PAGE_SIZE;
+    const pageHandle = library.FPDF_LoadPage(pdf.documentHandle, pageIndex);
+    if (!pageHandle) throw new ApiError('file_damaged', `Page index ${pageIndex} failed to load`);
+    const bitmapHandle = library.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_GRAY, 0, 0);
+    try {
+      library.FPDFBitmap_FillRect(bitmapHandle, 0, 0, width, height, OPAQUE_WHITE);
+      drawPage(pdf, pageHandle, bitmapHandle, rotation);
+      const pointer = library.FPDFBitmap_GetBuffer(bitmapHandle);
+      const pixels = library.pdfium.HEAPU8.subarray(pointer, pointer + width * height);
+      return binarizeDocument({ width, height, pixels });
+    } finally {
+      library.FPDFBitmap_Destroy(bitmapHandle);
+      library.FPDF_ClosePage(pageHandle);
+    }
+  });
+}

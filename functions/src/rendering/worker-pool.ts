@@ -1,0 +1,74 @@
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+
+// sharp must be loaded in the main thread first, so that libvips outlives every worker.
+import 'sharp';
+
+import { ApiError } from '@/domain/api/errors';
+import { MINUTE_MS } from '@/domain/limits';
+
+import { MAX_QUEUED_TASK_COUNT } from './render-limits';
+import type { TaskRequest, TaskResponse } from './worker';
+
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
+
+export interface WorkerPoolOptions {
+  workerPath: string;
+  workerCount: number;
+  taskTimeoutMs: number;
+}
+
+export interface WorkerPool {
+  /** Rejects with `server_busy` when no worker is free before `queueSignal` aborts. */
+  runTask(request: TaskRequest, queueSignal: AbortSignal): Promise<unknown>;
+  close(): Promise<void>;
+}
+
+export function createWorkerPool({
+  workerPath,
+  workerCount,
+  taskTimeoutMs,
+}: WorkerPoolOptions): WorkerPool {
+  // On macOS, Pango would otherwise use Core Text, which ignores the bundled fonts.
+  process.env.PANGOCAIRO_BACKEND = 'fontconfig';
+  const piscina = new Piscina<TaskRequest, TaskResponse>({
+    filename: workerPath,
+    name: 'handleTask',
+    minThreads: 0,
+    maxThreads: workerCount,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    // A worker that blocks between tasks cannot free the buffers of the last one.
+    atomics: 'disabled',
+  });
+  // Tasks queue here and not in piscina, so that `taskTimeoutMs` excludes the wait.
+  const limitConcurrency = pLimit(workerCount);
+
+  async function runWithTimeout(request: TaskRequest): Promise<unknown> {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), taskTimeoutMs);
+    try {
+      const response = await piscina.run(request, { signal: controller.signal });
+      if ('result' in response) return response.result;
+      const { code, message, details } = response.apiError;
+      throw new ApiError(code, message, details);
+    } catch (error) {
+      if (!controller.signal.aborted) throw error;
+      throw new ApiError('render_timeout', `${request.name} exceeded ${taskTimeoutMs} ms`);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return {
+    async runTask(request, queueSignal) {
+      if (limitConcurrency.pendingCount >= MAX_QUEUED_TASK_COUNT) {
+        throw new ApiError('server_busy', `${MAX_QUEUED_TASK_COUNT} render tasks are queued`);
+      }
+      return limitConcurrency(() => {
+        if (queueSignal.aborted) throw new ApiError('server_busy', 'No render worker became free');
+        return runWithTimeout(request);
+      });
+    },
+    close: () => piscina.destroy(),
+  };
+}

@@ -1,0 +1,41 @@
+import { BLACK, type GreyImage, type Size } from '../image';
+
+export interface Position {
+  left: number;
+  top: number;
+}
+
+export interface Region extends Position, Size {}
+
+/** Returns a view, not a copy, of the rows from `top` up to but excluding `bottom`. */
+export function sliceRows({ width, pixels }: GreyImage, top: number, bottom: number): GreyImage {
+  return { width, height: bottom - top, pixels: pixels.subarray(top * width, bottom * width) };
+}
+
+/** Copies `source` into `target`. What falls outside `target` is dropped. */
+export function pasteImage(target: GreyImage, source: GreyImage, { left, top }: Position): void {
+  const startX = Math.max(0, -left);
+  const endX = Math.min(source.width, target.width - left);
+  const endY = Math.min(source.height, target.height - top);
+  for (let y = Math.max(0, -top); y < endY; y++) {
+    const row = source.pixels.subarray(y * source.width + startX, y * source.width + endX);
+    target.pixels.set(row, (top + y) * target.width + left + startX);
+  }
+}
+
+export function cropImage(image: GreyImage, { left, top, width, height }: Region): GreyImage {
+  const crop = { width, height, pixels: new Uint8Array(width * height) };
+  pasteImage(crop, image, { left: -left, top: -top });
+  return crop;
+}
+
+/** Stops counting at `maxCount`. */
+export function countBlackPixels(image: GreyImage, region: Region, maxCount = Infinity): number {
+  let count = 0;
+  for (let y = region.top; y < region.top + region.height && count < maxCount; y++) {
+    const offset = y * image.width + region.left;
+    const row = image.pixels.subarray(offset, offset + region.width);
+    for (let x = 0; x < row.length; x++) if (row[x] === BLACK) count++;
+  }
+  return Math.min(count, maxCount);
+}
