@@ -11,14 +11,18 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createDiskFileStore } from '@/dev/server/disk-file-store';
+import { createCarrierApp } from '@/functions/src/carrier/carrier-app';
+import { handleWakeUp } from '@/functions/src/delivery/wake-up';
 import { createApiApp } from '@/functions/src/http/api-app';
 import type { LogFields, ServerContext } from '@/functions/src/platform/server-context';
 import { readServerSettings } from '@/functions/src/platform/settings';
 import type { WakeUp } from '@/functions/src/platform/wake-up-queue';
+import { runSweep } from '@/functions/src/sweep';
 
 import { FakeCarrier, type FakeCarrierOptions } from '../carrier/fake-carrier';
 import { type GoogleIdentity, signInApiUser } from './api-user';
 import { ManualClock } from './manual-clock';
+import { createSourceRenderer } from './source-renderer';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -55,6 +59,7 @@ export async function startTestServer(
     firestore: getFirestore(dataApp),
     auth: getAuth(authApp),
     fileStore: createDiskFileStore(fileDirectory),
+    renderer: createSourceRenderer(),
     wakeUpQueue: {
       async enqueueWakeUp(wakeUp, dueAt) {
         pendingWakeUps.push({ wakeUp, dueAt });
@@ -70,6 +75,18 @@ export async function startTestServer(
     settings: readServerSettings({ CARRIER_FUNCTION_URL: `${origin}/carrier`, ...environment }),
   };
   httpApp.use('/api', createApiApp(context));
+  httpApp.use('/carrier', createCarrierApp(context));
+
+  /** Moves the clock to each wake-up due by `endTime`, and handles those due together at once. */
+  async function runWakeUpsUntil(endTime: number) {
+    while (pendingWakeUps.some(({ dueAt }) => dueAt <= endTime)) {
+      pendingWakeUps.sort((first, second) => first.dueAt - second.dueAt);
+      clock.advanceBy(Math.max(pendingWakeUps[0].dueAt - clock.now(), 0));
+      const dueCount = pendingWakeUps.filter(({ dueAt }) => dueAt <= clock.now()).length;
+      const dueWakeUps = pendingWakeUps.splice(0, dueCount);
+      await Promise.all(dueWakeUps.map(({ wakeUp }) => handleWakeUp(context, wakeUp)));
+    }
+  }
 
   const signInUser = (identity?: GoogleIdentity) =>
     signInApiUser({ apiUrl, authEmulatorHost }, identity);
@@ -89,10 +106,20 @@ export async function startTestServer(
       const { account } = await user.call('createAccount', {});
       return { ...user, account };
     },
+    /** Moves the clock forward, handling each wake-up on time. Posts no callback. */
+    async advanceTime(durationMs: number) {
+      const endTime = clock.now() + durationMs;
+      await runWakeUpsUntil(endTime);
+      clock.advanceBy(endTime - clock.now());
+    },
+    /** Moves the clock forward until no wake-up is pending, so that every job is final. */
+    runUntilIdle: () => runWakeUpsUntil(Infinity),
+    runSweep: () => runSweep(context),
+    postCallbacks: () => carrier.postCallbacks(context.settings.carrierFunctionUrl),
     async close() {
       httpServer.closeAllConnections();
       httpServer.close();
-      await Promise.all([deleteApp(authApp), deleteApp(dataApp)]);
+      await Promise.all([context.renderer.close(), deleteApp(authApp), deleteApp(dataApp)]);
       await rm(fileDirectory, { recursive: true, force: true });
     },
   };

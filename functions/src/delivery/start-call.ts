@@ -1,0 +1,117 @@
+import { randomBytes } from 'node:crypto';
+
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+
+import {
+  type DeliveryEvent,
+  LINE_RESOURCE,
+  getActiveAttempt,
+} from '@/domain/delivery/delivery-state';
+
+import { findAccount } from '../accounts/account-record';
+import { chargeAllowance, hasAllowance, readAllowance } from '../accounts/allowance';
+import type { ServerContext } from '../platform/server-context';
+import { dialAttempt, requestCallStatus } from './carrier-requests';
+import {
+  type DeliveryRecord,
+  type Job,
+  type OutgoingFaxRecord,
+  findDelivery,
+  getDeliveryKey,
+  transitionDelivery,
+} from './job-records';
+import { changeDelivery } from './job-store';
+import { acquireLine, findFreeLineId, isNumberInCall } from './lines';
+import { getRefusalReason } from './send-permission';
+
+const MAX_CLAIM_COUNT = 8;
+
+interface ClaimRequest {
+  attemptId: string;
+  isCarrierReachable: boolean;
+}
+
+/** Returns the delivery in a call, or else refused, blocked or not due. */
+async function claimDelivery(
+  context: ServerContext,
+  transaction: Transaction,
+  { stored, fax }: { stored: DeliveryRecord; fax: OutgoingFaxRecord },
+  { attemptId, isCarrierReachable }: ClaimRequest,
+): Promise<DeliveryRecord> {
+  const { firestore, carrier, settings } = context;
+  const now = context.clock.now();
+  const delivery = transitionDelivery(stored, { type: 'woken' }, fax, now);
+  if (delivery.status !== 'queued') return stored;
+  const applyEvent = (event: DeliveryEvent): DeliveryRecord =>
+    transitionDelivery(delivery, event, fax, now);
+
+  // Lines are read outside the transaction, so that claims for different jobs share no lock.
+  const [account, isNumberBusy, lineId] = await Promise.all([
+    findAccount(firestore, delivery.accountId, transaction),
+    isNumberInCall(firestore, delivery.toNumber),
+    findFreeLineId(firestore, carrier.lineCount),
+  ]);
+  const reason = getRefusalReason(settings, account, delivery.toNumber);
+  if (reason) return applyEvent({ type: 'refused', reason });
+  if (!isCarrierReachable) return applyEvent({ type: 'carrier_unreachable', attemptId });
+  if (isNumberBusy) return applyEvent({ type: 'blocked', resource: delivery.toNumber });
+  if (lineId === null) return applyEvent({ type: 'blocked', resource: LINE_RESOURCE });
+
+  // A first call and a resend were charged when the user asked for them.
+  const isAutomaticRetry = delivery.attemptsMade > 0 && !delivery.isManual;
+  if (account && isAutomaticRetry) {
+    const allowance = await readAllowance(context, transaction, account, 'calls');
+    if (!hasAllowance(allowance, 1))
+      return applyEvent({ type: 'refused', reason: 'allowance_exceeded' });
+    chargeAllowance(transaction, allowance, 1);
+  }
+  acquireLine(firestore, transaction, {
+    ...getDeliveryKey(delivery),
+    id: lineId,
+    attemptId,
+    toNumber: delivery.toNumber,
+    documentId: fax.documentId,
+    startedAt: now,
+  });
+  return { ...applyEvent({ type: 'claimed', attemptId }), lineId };
+}
+
+/** Starts over when another call takes the line or the number before the commit. */
+async function commitClaim(
+  context: ServerContext,
+  delivery: DeliveryRecord,
+  request: ClaimRequest,
+): Promise<Job | null> {
+  for (let claimCount = 1; ; claimCount++) {
+    try {
+      return await changeDelivery(context, delivery, (stored, fax, transaction) =>
+        claimDelivery(context, transaction, { stored, fax }, request),
+      );
+    } catch (error) {
+      const isCollision = (error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS;
+      if (!isCollision || claimCount === MAX_CLAIM_COUNT) throw error;
+    }
+  }
+}
+
+/** Starts a due delivery's call. The attempt is committed before the carrier hears of it. */
+export async function startCall(context: ServerContext, delivery: DeliveryRecord): Promise<void> {
+  const attemptId = randomBytes(16).toString('hex');
+  // A failed `send` leaves the outcome unknown, so nothing is sent to a carrier known to be down.
+  const isCarrierReachable = (await requestCallStatus(context, delivery, attemptId)) !== null;
+
+  const job = await commitClaim(context, delivery, { attemptId, isCarrierReachable });
+  const changed = findDelivery(job, delivery.id);
+  if (!job || !changed) return;
+
+  if (getActiveAttempt(changed)?.id === attemptId) {
+    await dialAttempt(context, job.fax, changed, attemptId);
+  } else if (
+    isCarrierReachable &&
+    changed.waitingFor &&
+    changed.waitingFor !== delivery.waitingFor
+  ) {
+    // A call that ended just before the commit found no waiter to wake, so check once more.
+    await startCall(context, changed);
+  }
+}
