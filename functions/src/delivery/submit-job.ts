@@ -38,9 +38,9 @@ function assertValidSchedule(scheduledAt: number, now: number): void {
   }
 }
 
-function createDeliveryRecord(
+export function createDeliveryRecord(
   accountId: string,
-  { faxId, scheduledAt }: JobContent,
+  { faxId, scheduledAt }: Pick<JobContent, 'faxId' | 'scheduledAt'>,
   toNumber: string,
   now: number,
 ): DeliveryRecord {
