@@ -8,6 +8,7 @@ import {
 
 import { ApiError } from '@/domain/api/errors';
 import { DAY_MS } from '@/domain/limits';
+import { e164Schema } from '@/domain/models/primitives';
 
 import { SCHEMA_VERSION, getServerCollection } from '../platform/account-scope';
 import type { ServerContext } from '../platform/server-context';
@@ -33,8 +34,18 @@ interface PoolCounterRecord {
   nextPoolIndex: number;
 }
 
-export function getFaxNumberCollection(firestore: Firestore): CollectionReference<FaxNumberRecord> {
+function getFaxNumberCollection(firestore: Firestore): CollectionReference<FaxNumberRecord> {
   return getServerCollection<FaxNumberRecord>(firestore, 'faxNumbers');
+}
+
+/** Returns the id of the account that receives faxes at `number`, or null. */
+export async function findNumberOwnerId(
+  firestore: Firestore,
+  number: string,
+): Promise<string | null> {
+  // Any other string may be invalid as a document id.
+  if (!e164Schema.safeParse(number).success) return null;
+  return (await getFaxNumberCollection(firestore).doc(number).get()).data()?.accountId ?? null;
 }
 
 /** An unreachable carrier counts as an empty pool, so that sign-in still succeeds. */

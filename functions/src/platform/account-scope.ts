@@ -1,4 +1,4 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 /** Stored as `schemaVersion` on every Firestore record. */
 export const SCHEMA_VERSION = 1;
@@ -27,6 +27,7 @@ export const SERVER_COLLECTION_NAMES = [
   'discardedFiles',
   'endedCalls',
   'faxNumbers',
+  'inboundLeases',
   'lines',
   'numberLocks',
   'unassignedFaxes',
@@ -46,6 +47,11 @@ export function getAccountCollection<StoredRecord>(
 ): CollectionReference<StoredRecord> {
   const collection = firestore.collection('accounts').doc(accountId).collection(name);
   return collection as CollectionReference<StoredRecord>;
+}
+
+/** Returns the account id in the path `accounts/<accountId>/<collection>/<id>`. */
+export function getOwnerId(recordRef: DocumentReference): string {
+  return recordRef.path.split('/')[1];
 }
 
 /** The FileStore directory that holds all of an account's files. */
