@@ -1,6 +1,9 @@
 import { sweepDeletedAccounts } from './accounts/delete-account';
+import { sweepDeletedFaxes } from './archive/purge-faxes';
 import { sweepDeliveries, sweepEndedCalls, sweepOrphanedLines } from './delivery/sweep-deliveries';
 import { sweepDocuments } from './documents/sweep';
+import { receiveInboundFaxes } from './inbound/receive-faxes';
+import { sweepUnassignedFaxes } from './inbound/unassigned-faxes';
 import { runIsolated } from './platform/run-isolated';
 import type { ServerContext } from './platform/server-context';
 
@@ -9,8 +12,9 @@ type SweepTasks = Record<string, (context: ServerContext) => Promise<unknown>>;
 /** Each group runs in order, and the groups run concurrently: a slow carrier delays only its own. */
 const SWEEP_TASK_GROUPS: SweepTasks[] = [
   { sweepDeliveries },
+  { receiveInboundFaxes },
   { sweepOrphanedLines, sweepEndedCalls },
-  { sweepDocuments, sweepDeletedAccounts },
+  { sweepDeletedFaxes, sweepDocuments, sweepUnassignedFaxes, sweepDeletedAccounts },
 ];
 
 /** Does the work whose wake-up or callback was lost, and deletes what has expired. Never rejects. */

@@ -8,6 +8,7 @@ import { findLine } from '../delivery/lines';
 import { handleWakeUp } from '../delivery/wake-up';
 import { buildDocumentTiff } from '../documents/document-files';
 import { createErrorHandler } from '../http/error-handler';
+import { receiveInboundFaxes } from '../inbound/receive-faxes';
 import type { ServerContext } from '../platform/server-context';
 
 const MAX_CALLBACK_BYTES = 16 * 1024;
@@ -26,7 +27,9 @@ function createCallbackEndpoint(context: ServerContext): RequestHandler {
     if (!hint) throw new ApiError('unauthenticated', 'The request is not an authentic callback');
 
     // The work precedes the response, because an instance loses its CPU once it has responded.
-    if (hint.kind === 'outbound') {
+    if (hint.kind === 'inbound') {
+      await receiveInboundFaxes(context);
+    } else {
       const line = await findLine(context.firestore, 'attemptId', hint.attemptId);
       if (line) await handleWakeUp(context, line);
     }

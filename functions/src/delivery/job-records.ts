@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import type {
   CollectionReference,
   DocumentReference,
@@ -16,6 +14,7 @@ import { applyDeliveryEvent } from '@/domain/delivery/state-machine';
 import { getWakeAt } from '@/domain/delivery/timing';
 import type { Attempt } from '@/domain/models/delivery';
 
+import { deriveId } from '../documents/records';
 import { getAccountCollection } from '../platform/account-scope';
 import type { LogFields } from '../platform/server-context';
 import type { WakeUp } from '../platform/wake-up-queue';
@@ -103,9 +102,9 @@ export function queryJobAttempts(firestore: Firestore, key: JobKey): Query<Attem
   return getAttemptCollection(firestore, key.accountId).where('faxId', '==', key.faxId);
 }
 
-/** Returns 32 hexadecimal digits that identify a JSON value. */
+/** Returns an id that depends only on a JSON value. */
 export function hashValue(value: unknown): string {
-  return createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 32);
+  return deriveId(JSON.stringify(value));
 }
 
 export function getDeliveryLogFields(delivery: DeliveryRecord): LogFields {

@@ -6,14 +6,12 @@ import type { SentFax } from '@/domain/models/fax';
 import { languageSchema } from '@/domain/models/primitives';
 
 import { requireAccount } from '../accounts/account-record';
-import { buildReportPdf } from '../documents/document-files';
+import { type Report, type ReportSection, buildReportPdf } from '../documents/document-files';
 import type { ServerContext } from '../platform/server-context';
 import type { JobKey } from './job-records';
 import { REPORT_STRINGS, type ReportStrings } from './report-strings';
 import { readSentFax } from './sent-fax';
 
-type ReportContent = Parameters<typeof buildReportPdf>[2];
-type ReportSection = ReportContent['sections'][number];
 type ReportRow = ReportSection['rows'][number];
 
 function isTimeZone(timeZone: string): boolean {
@@ -108,7 +106,7 @@ function createRecipientSection(
 export function createReportContent(
   { fax, account, issuedAt }: { fax: SentFax; account: Account; issuedAt: number },
   locale: ReportLocale,
-): ReportContent {
+): Report {
   const format = createReportFormat(locale);
   const { displayName, incomingFaxNumber } = account;
   const summary: [label: string, value: string | null][] = [
