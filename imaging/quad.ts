@@ -18,8 +18,17 @@ export const WHOLE_PHOTO_CORNERS: Corners = [
   { x: 0, y: 1 },
 ];
 
-export function mapQuad(quad: Quad, transform: (point: Point) => Point): Quad {
-  return [transform(quad[0]), transform(quad[1]), transform(quad[2]), transform(quad[3])];
+export function mapQuad(quad: Quad, transform: (point: Point, index: number) => Point): Quad {
+  return [
+    transform(quad[0], 0),
+    transform(quad[1], 1),
+    transform(quad[2], 2),
+    transform(quad[3], 3),
+  ];
+}
+
+export function convertToFractions(quad: Quad, { width, height }: Size): Corners {
+  return mapQuad(quad, ({ x, y }) => ({ x: x / width, y: y / height }));
 }
 
 export function convertToPixels(corners: Corners, { width, height }: Size): Quad {
