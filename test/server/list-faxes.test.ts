@@ -17,6 +17,7 @@ import {
   getEntryCollection,
 } from '@/functions/src/archive/entry-record';
 import type { ApiUser } from '@/test/support/api-user';
+import { listEntries } from '@/test/support/archive';
 import { countFirestoreReads } from '@/test/support/firestore-spy';
 import { type TestServer, startTestServer } from '@/test/support/test-server';
 
@@ -91,20 +92,8 @@ async function createUserWithArchive() {
   return newUser;
 }
 
-async function listAllIds(
-  reader: ApiUser,
-  filters: ArchiveFilters,
-  afterEachPage?: (entries: Entry[]) => Promise<unknown>,
-) {
-  const ids: string[] = [];
-  let cursor: string | null = null;
-  do {
-    const { entries, nextCursor } = await reader.call('listFaxes', { cursor, filters });
-    ids.push(...entries.map((entry) => entry.id));
-    await afterEachPage?.(entries);
-    cursor = nextCursor;
-  } while (cursor);
-  return ids;
+async function listAllIds(...parameters: Parameters<typeof listEntries>) {
+  return (await listEntries(...parameters)).map((entry) => entry.id);
 }
 
 beforeAll(async () => {

@@ -23,6 +23,11 @@ const MAX_CONCURRENT_FAXES = 4;
 /** About an hour of sweeps. After that, listing the original is better than hiding the fax. */
 export const MAX_CONVERSION_COUNT = 60;
 
+/** The same call always has the same id, which is how a repeat is recognised. */
+export function getInboundFaxId(inboundId: string): string {
+  return deriveId('inbound', inboundId);
+}
+
 /** Returns null for an unreadable file, and throws when a later attempt may succeed. */
 async function convertOriginal(
   context: ServerContext,
@@ -88,7 +93,7 @@ async function receiveFax(context: ServerContext, faxId: string, call: InboundCa
  */
 export async function receiveInboundFaxes(context: ServerContext): Promise<void> {
   await pLimit(MAX_CONCURRENT_FAXES).map(await context.carrier.listInbound(), (call) => {
-    const faxId = deriveId('inbound', call.inboundId);
+    const faxId = getInboundFaxId(call.inboundId);
     return runIsolated(context.logger, 'Receiving a fax failed', { faxId }, () =>
       receiveFax(context, faxId, call),
     );
