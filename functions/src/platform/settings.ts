@@ -24,9 +24,13 @@ const commaListSchema = z
   .transform((value) => value.split(/[\s,]+/).filter(Boolean));
 const allowanceSchema = z.coerce.number().int().positive();
 
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+/** CORS compares origins exactly, so a trailing slash would lock the website out. */
+const originSchema = httpUrlSchema.transform((url) => new URL(url).origin);
+
 const environmentSchema = z.object({
-  ALLOWED_ORIGINS: commaListSchema.pipe(z.array(z.url())),
-  CARRIER_FUNCTION_URL: z.url(),
+  ALLOWED_ORIGINS: commaListSchema.pipe(z.array(originSchema)),
+  CARRIER_FUNCTION_URL: httpUrlSchema,
   ALLOWED_COUNTRIES: commaListSchema.pipe(z.array(z.string().regex(/^[A-Z]{2}$/))),
   DAILY_PAGE_ALLOWANCE: allowanceSchema.default(2000),
   DAILY_CALL_ALLOWANCE: allowanceSchema.default(300),
