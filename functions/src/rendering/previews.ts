@@ -17,6 +17,6 @@ export function createPageThumbnail(data: Uint8Array): Promise<Buffer> {
   return openPage(data)
     .resize(THUMBNAIL_WIDTH, THUMBNAIL_HEIGHT, { fit: 'fill' })
     .toColourspace('b-w')
-    .png({ palette: false, colours: 16 })
+    .png()
     .toBuffer();
 }
