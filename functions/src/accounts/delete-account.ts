@@ -21,7 +21,7 @@ export const FINAL_PURGE_DELAY_MS = 2 * HOUR_MS;
 export const PURGE_BATCH_SIZE = 300;
 const BATCHES_PER_REQUEST = 1;
 const BATCHES_PER_SWEEP = 10;
-const ACCOUNTS_PER_SWEEP = 5;
+const ACCOUNTS_PER_SWEEP = 20;
 
 /** Stored at `accountDeletions/<accountId>`. While it exists, the account cannot be created. */
 interface DeletionRecord {
