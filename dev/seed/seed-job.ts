@@ -79,7 +79,7 @@ function createJob({ accountId, plan, prepared: { document, tiffByteCount } }: J
     deliveryIds: deliveries.map((delivery) => delivery.id),
     version: 1,
     submitHash: hashValue(content),
-    updateHash: null,
+    lastChangeHash: null,
   };
   return { fax, deliveries };
 }

@@ -1,14 +1,17 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { ApiError } from '@/domain/api/errors';
 import type { DeliveryEvent } from '@/domain/delivery/delivery-state';
 import { isCancellableStatus, isInCallStatus } from '@/domain/models/delivery';
 
-import { requireAccount } from '../accounts/account-record';
+import { type AccountRecord, requireAccount } from '../accounts/account-record';
 import type { ServerContext } from '../platform/server-context';
 import {
   type DeliveryRecord,
   type Job,
   type JobKey,
   findDelivery,
+  hashValue,
   replaceDeliveries,
   transitionDelivery,
 } from './job-records';
@@ -40,6 +43,18 @@ function applyOwnerAction(
   );
 }
 
+/** Returns the account of `deliveries`, or throws when it may not call one of them. */
+async function requireSendingAccount(
+  { firestore, settings }: ServerContext,
+  transaction: Transaction,
+  deliveries: DeliveryRecord[],
+): Promise<AccountRecord> {
+  const account = await requireAccount(firestore, deliveries[0].accountId, transaction);
+  const toNumbers = deliveries.map(({ toNumber }) => toNumber);
+  assertCanSend(settings, account, toNumbers);
+  return account;
+}
+
 /** Throws unless some delivery is scheduled and none has been queued. */
 export function assertJobScheduled({ deliveries }: Job): void {
   if (deliveries.every(({ status }) => status === 'cancelled')) {
@@ -51,31 +66,36 @@ export function assertJobScheduled({ deliveries }: Job): void {
 }
 
 export function sendJobNow(context: ServerContext, key: JobKey): Promise<Job> {
-  return changeJob(context, key, (stored) => {
+  return changeJob(context, key, async (stored, transaction) => {
     const { job } = requireJob(stored, key.faxId);
     const targets = job.deliveries.filter(({ status }) => status !== 'cancelled');
     const isRepeat = job.fax.scheduledAt === null && targets.length > 0;
     if (isRepeat) return job;
 
     assertJobScheduled(job);
+    await requireSendingAccount(context, transaction, targets);
     const immediateJob = { ...job, fax: { ...job.fax, scheduledAt: null } };
     return applyOwnerAction(immediateJob, targets, { type: 'send_now' }, context.clock.now());
   });
 }
 
-/** Succeeds when any targeted delivery ends up cancelled, so a repeat succeeds too. */
+/** Cancels each targeted delivery that is waiting. A repeat succeeds and changes nothing. */
 export async function cancelJob(
   context: ServerContext,
   { deliveryId, ...key }: JobTarget,
 ): Promise<{ inCallCount: number }> {
+  const lastChangeHash = hashValue(['cancel', deliveryId]);
   const changedJob = await changeJob(context, key, (stored) => {
     const { job } = requireJob(stored, key.faxId);
     const selected = selectDeliveries(job, deliveryId);
     const targets = selected.filter(({ status }) => isCancellableStatus(status));
-    if (targets.length > 0)
-      return applyOwnerAction(job, targets, { type: 'cancel' }, context.clock.now());
-    if (selected.some(({ status }) => status === 'cancelled')) return job;
-    throw new ApiError('job_already_started', 'No targeted delivery is waiting');
+    if (targets.length === 0) {
+      const isRepeat = job.fax.lastChangeHash === lastChangeHash;
+      if (isRepeat || selected.every(({ status }) => status === 'cancelled')) return job;
+      throw new ApiError('job_already_started', 'No targeted delivery is waiting');
+    }
+    const fax = { ...job.fax, lastChangeHash };
+    return applyOwnerAction({ ...job, fax }, targets, { type: 'cancel' }, context.clock.now());
   });
   const selected = selectDeliveries(changedJob, deliveryId);
   return { inCallCount: selected.filter(({ status }) => isInCallStatus(status)).length };
@@ -101,9 +121,7 @@ export function resendJob(
       if (selected.some(isAlreadyResent)) return job;
       throw new ApiError('job_not_failed', 'No targeted delivery has failed');
     }
-    const account = await requireAccount(context.firestore, key.accountId, transaction);
-    const toNumbers = failed.map(({ toNumber }) => toNumber);
-    assertCanSend(context.settings, account, toNumbers);
+    const account = await requireSendingAccount(context, transaction, failed);
     await chargeSending(context, transaction, account, {
       callCount: failed.length,
       pageCount: failed.length * job.fax.pageCount,

@@ -40,9 +40,9 @@ export interface OutgoingFaxRecord extends DeliveryPolicy {
   deliveryIds: string[];
   /** Incremented by each change that the owner makes. */
   version: number;
-  /** Hashes of the `submitFax` request and the latest `updateJob` request, to detect repeats. */
+  /** Hashes of the `submitFax` request and of the latest edit or cancel, to detect repeats. */
   submitHash: string;
-  updateHash: string | null;
+  lastChangeHash: string | null;
 }
 
 /** Stored at `deliveries/<id>`. */

@@ -1,5 +1,7 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import pLimit, { type LimitFunction } from 'p-limit';
+
+import type { DeliveryEvent } from '@/domain/delivery/delivery-state';
 
 import { type EntryRecord, createFaxNotFoundError, getEntryRef } from '../archive/entry-record';
 import type { ServerContext } from '../platform/server-context';
@@ -9,12 +11,13 @@ import {
   type Job,
   type JobKey,
   type OutgoingFaxRecord,
-  findDelivery,
+  getDeliveryKey,
   getDeliveryRef,
   getOutgoingFaxRef,
   replaceDeliveries,
+  transitionDelivery,
 } from './job-records';
-import { writeJobChange } from './job-writes';
+import { isVisibleChange, writeJobChange } from './job-writes';
 
 export interface StoredJob {
   job: Job | null;
@@ -43,25 +46,40 @@ async function runWithAccountMutex<Result>(
   );
 }
 
+/** Reads two records of different types in one round trip. */
+async function readRecordPair<First, Second>(
+  transaction: Transaction,
+  firstRef: DocumentReference<First>,
+  secondRef: DocumentReference<Second>,
+): Promise<[First | undefined, Second | undefined]> {
+  const [first, second] = await transaction.getAll<unknown, object>(firstRef, secondRef);
+  return [first.data() as First | undefined, second.data() as Second | undefined];
+}
+
+async function readDeliveries(
+  firestore: Firestore,
+  transaction: Transaction,
+  { accountId, deliveryIds }: OutgoingFaxRecord,
+): Promise<DeliveryRecord[]> {
+  const snapshots = await transaction.getAll(
+    ...deliveryIds.map((deliveryId) => getDeliveryRef(firestore, { accountId, deliveryId })),
+  );
+  // Records are missing only while a deleted account is being purged.
+  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+}
+
 export async function readJob(
   firestore: Firestore,
   transaction: Transaction,
-  { accountId, faxId }: JobKey,
+  key: JobKey,
 ): Promise<StoredJob> {
-  const [faxSnapshot, entrySnapshot] = await transaction.getAll<unknown, object>(
-    getOutgoingFaxRef(firestore, { accountId, faxId }),
-    getEntryRef(firestore, accountId, faxId),
+  const [fax, entry = null] = await readRecordPair(
+    transaction,
+    getOutgoingFaxRef(firestore, key),
+    getEntryRef(firestore, key.accountId, key.faxId),
   );
-  const fax = faxSnapshot.data() as OutgoingFaxRecord | undefined;
-  const entry = (entrySnapshot.data() as EntryRecord | undefined) ?? null;
   if (!fax || !entry) return { job: null, entry };
-
-  const snapshots = await transaction.getAll(
-    ...fax.deliveryIds.map((deliveryId) => getDeliveryRef(firestore, { accountId, deliveryId })),
-  );
-  // Records are missing only while a deleted account is being purged.
-  const deliveries = snapshots.flatMap((snapshot) => snapshot.data() ?? []);
-  return { job: { fax, deliveries }, entry };
+  return { job: { fax, deliveries: await readDeliveries(firestore, transaction, fax) }, entry };
 }
 
 /** Throws `not_found` unless the job exists and is not deleted. */
@@ -74,39 +92,61 @@ export function requireJob(
 }
 
 /**
- * Stores the job that `computeJob` returns, in one transaction with its attempts, lines and archive
- * entry, then enqueues the wake-ups that follow. A null result writes nothing.
+ * Stores a change in one transaction with its attempts, lines and archive entry, then enqueues the
+ * wake-ups that follow. A null `after` writes nothing.
  */
-export async function changeJob<Result extends Job | null>(
+async function commitJobChange<Result extends Job | null>(
   context: ServerContext,
-  key: JobKey,
-  computeJob: (stored: StoredJob, transaction: Transaction) => Result | Promise<Result>,
+  accountId: string,
+  computeChange: (transaction: Transaction) => Promise<{ before: Job | null; after: Result }>,
 ): Promise<Result> {
-  const { before, after } = await runWithAccountMutex(context, key.accountId, () =>
+  const { before, after } = await runWithAccountMutex(context, accountId, () =>
     context.firestore.runTransaction(async (transaction) => {
-      const stored = await readJob(context.firestore, transaction, key);
-      const job = await computeJob(stored, transaction);
-      if (job) writeJobChange(context, transaction, { before: stored.job, after: job });
-      return { before: stored.job, after: job };
+      const change = await computeChange(transaction);
+      if (change.after) writeJobChange(context, transaction, { ...change, after: change.after });
+      return change;
     }),
   );
   if (after) await runJobEffects(context, { before, after });
   return after;
 }
 
-/** Changes the current version of one delivery. Returns null when it no longer exists. */
-export function changeDelivery(
+/** Reads a job, and stores the version that `computeJob` returns. */
+export function changeJob<Result extends Job | null>(
   context: ServerContext,
-  { id, accountId, faxId }: DeliveryRecord,
-  computeDelivery: (
-    delivery: DeliveryRecord,
-    fax: OutgoingFaxRecord,
-    transaction: Transaction,
-  ) => DeliveryRecord | Promise<DeliveryRecord>,
-): Promise<Job | null> {
-  return changeJob(context, { accountId, faxId }, async ({ job }, transaction) => {
-    const delivery = findDelivery(job, id);
-    if (!job || !delivery) return null;
-    return replaceDeliveries(job, [await computeDelivery(delivery, job.fax, transaction)]);
+  key: JobKey,
+  computeJob: (stored: StoredJob, transaction: Transaction) => Result | Promise<Result>,
+): Promise<Result> {
+  return commitJobChange(context, key.accountId, async (transaction) => {
+    const stored = await readJob(context.firestore, transaction, key);
+    return { before: stored.job, after: await computeJob(stored, transaction) };
   });
+}
+
+/** Applies `event` to the current version of a delivery. Returns its fax, if that still exists. */
+export async function commitDeliveryEvent(
+  context: ServerContext,
+  delivery: DeliveryRecord,
+  event: DeliveryEvent,
+): Promise<OutgoingFaxRecord | undefined> {
+  const { firestore, clock } = context;
+  const job = await commitJobChange(context, delivery.accountId, async (transaction) => {
+    const [fax, stored] = await readRecordPair(
+      transaction,
+      getOutgoingFaxRef(firestore, delivery),
+      getDeliveryRef(firestore, getDeliveryKey(delivery)),
+    );
+    if (!fax || !stored) return { before: null, after: null };
+
+    const changed = transitionDelivery(stored, event, fax, clock.now());
+    // Only the entry's summary needs the other deliveries, and most polls leave the entry alone.
+    const needsSiblings =
+      fax.deliveryIds.length > 1 && isVisibleChange({ before: stored, after: changed });
+    const deliveries = needsSiblings ? await readDeliveries(firestore, transaction, fax) : [stored];
+    return {
+      before: { fax, deliveries },
+      after: replaceDeliveries({ fax, deliveries }, [changed]),
+    };
+  });
+  return job?.fax;
 }

@@ -18,9 +18,10 @@ import {
   type OutgoingFaxRecord,
   findDelivery,
   getDeliveryKey,
+  replaceDeliveries,
   transitionDelivery,
 } from './job-records';
-import { changeDelivery } from './job-store';
+import { changeJob } from './job-store';
 import { acquireLine, findFreeLineId, isNumberInCall } from './lines';
 import { getRefusalReason } from './send-permission';
 
@@ -84,9 +85,17 @@ async function commitClaim(
 ): Promise<Job | null> {
   for (let claimCount = 1; ; claimCount++) {
     try {
-      return await changeDelivery(context, delivery, (stored, fax, transaction) =>
-        claimDelivery(context, transaction, { stored, fax }, request),
-      );
+      return await changeJob(context, delivery, async ({ job }, transaction) => {
+        const stored = findDelivery(job, delivery.id);
+        if (!job || !stored) return null;
+        const claimed = await claimDelivery(
+          context,
+          transaction,
+          { stored, fax: job.fax },
+          request,
+        );
+        return replaceDeliveries(job, [claimed]);
+      });
     } catch (error) {
       const isCollision = (error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS;
       if (!isCollision || claimCount === MAX_CLAIM_COUNT) throw error;

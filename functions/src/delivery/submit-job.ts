@@ -108,7 +108,7 @@ async function buildJob(
     deliveryIds: deliveries.map(({ id }) => id),
     version: (previous?.fax.version ?? 0) + 1,
     submitHash: previous?.fax.submitHash ?? hashValue(content),
-    updateHash: previous ? hashValue(content) : null,
+    lastChangeHash: previous ? hashValue(content) : null,
   };
   return { fax, deliveries };
 }
@@ -136,7 +136,7 @@ export function updateJob(
   const { faxId, version } = content;
   return changeJob(context, { accountId, faxId }, async (stored, transaction) => {
     const { job } = requireJob(stored, faxId);
-    if (job.fax.updateHash === hashValue(content)) return job;
+    if (job.fax.lastChangeHash === hashValue(content)) return job;
     assertJobScheduled(job);
     if (version !== job.fax.version) {
       throw new ApiError(

@@ -1,27 +1,13 @@
-import {
-  type DeliveryEvent,
-  getActiveAttempt,
-  isDeliveryDue,
-} from '@/domain/delivery/delivery-state';
+import { getActiveAttempt, isDeliveryDue } from '@/domain/delivery/delivery-state';
 import { DIAL_WINDOW_MS } from '@/domain/delivery/timing';
 import type { Attempt } from '@/domain/models/delivery';
 
 import type { ServerContext } from '../platform/server-context';
 import type { WakeUp } from '../platform/wake-up-queue';
 import { dialAttempt, requestCallStatus } from './carrier-requests';
-import { type DeliveryRecord, type Job, getDeliveryRef, transitionDelivery } from './job-records';
-import { changeDelivery } from './job-store';
+import { type DeliveryRecord, getDeliveryRef } from './job-records';
+import { commitDeliveryEvent } from './job-store';
 import { startCall } from './start-call';
-
-function commitEvent(
-  context: ServerContext,
-  delivery: DeliveryRecord,
-  event: DeliveryEvent,
-): Promise<Job | null> {
-  return changeDelivery(context, delivery, (stored, fax) =>
-    transitionDelivery(stored, event, fax, context.clock.now()),
-  );
-}
 
 function isWakeUpDue({ wakeAt }: DeliveryRecord, now: number): boolean {
   return wakeAt !== null && wakeAt <= now;
@@ -34,7 +20,7 @@ async function pollCall(
 ): Promise<void> {
   const requestedAt = context.clock.now();
   const status = await requestCallStatus(context, delivery, attemptId);
-  const job = await commitEvent(context, delivery, {
+  const fax = await commitDeliveryEvent(context, delivery, {
     type: 'call_reported',
     attemptId,
     status,
@@ -44,7 +30,7 @@ async function pollCall(
   const isUndialled = status?.state === 'not_found' && !delivery.hasFaxTone;
   // Only a scheduled poll sends again, so that a callback and a failing `send` cannot loop.
   const mayDial = isWakeUpDue(delivery, requestedAt) && requestedAt < startedAt + DIAL_WINDOW_MS;
-  if (job && isUndialled && mayDial) await dialAttempt(context, job.fax, delivery, attemptId);
+  if (fax && isUndialled && mayDial) await dialAttempt(context, fax, delivery, attemptId);
 }
 
 /** Does whatever the stored delivery needs now. Safe to call at any time, and concurrently. */
@@ -54,8 +40,12 @@ export async function handleWakeUp(context: ServerContext, wakeUp: WakeUp): Prom
 
   const now = context.clock.now();
   const attempt = getActiveAttempt(delivery);
-  if (attempt) await pollCall(context, delivery, attempt);
-  else if (isDeliveryDue(delivery, now)) await startCall(context, delivery);
-  // The next attempt was beyond the queue's horizon: this sets the next wake-up toward it.
-  else if (isWakeUpDue(delivery, now)) await commitEvent(context, delivery, { type: 'woken' });
+  if (attempt) {
+    await pollCall(context, delivery, attempt);
+  } else if (isDeliveryDue(delivery, now)) {
+    await startCall(context, delivery);
+  } else if (isWakeUpDue(delivery, now)) {
+    // The next attempt was beyond the queue's horizon: this sets the next wake-up toward it.
+    await commitDeliveryEvent(context, delivery, { type: 'woken' });
+  }
 }
