@@ -42,6 +42,7 @@ function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     testMatch: [
       '<rootDir>/{components,contexts,hooks,services,dev/client,test/app}/**/*.test.{ts,tsx}',

@@ -4,7 +4,7 @@ import { deliveryCallHandlers, deliveryFileRoutes } from '../delivery/endpoints'
 import { documentCallHandlers, documentFileRoutes } from '../documents/endpoints';
 import type { CallHandlers, FileRoute } from './handler-types';
 
-export const callHandlers: Partial<CallHandlers> = {
+export const callHandlers: CallHandlers = {
   ...accountCallHandlers,
   ...archiveCallHandlers,
   ...deliveryCallHandlers,
