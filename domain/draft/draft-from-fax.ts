@@ -1,0 +1,41 @@
+import type { Page } from '../models/document';
+import type { Fax, SentFax } from '../models/fax';
+import { parseRecipients } from '../recipients';
+import { type Draft, createDraft } from './draft';
+import { addCarriedPage } from './page-changes';
+
+export function createForwardDraft(id: string, pages: Page[]): Draft {
+  return pages.reduce(
+    (draft, page, index) => addCarriedPage(draft, `${id}-${index}`, page),
+    createDraft(id),
+  );
+}
+
+/** A sender's number that cannot take a fax is left as text, where the field shows the reason. */
+export function createReplyDraft(id: string, fax: Fax, pages: Page[]): Draft {
+  // No country is given: a caller ID in national form would be a guessed destination.
+  const { numbers, problems } = parseRecipients(fax.entry.numbers.join('\n'), '');
+  return {
+    ...createForwardDraft(id, pages),
+    recipients: numbers,
+    recipientText: problems.map(({ text }) => text).join(', '),
+    replyToId: fax.direction === 'received' ? fax.entry.id : null,
+  };
+}
+
+export function createJobEditDraft(id: string, fax: SentFax): Draft {
+  const { coverText, scheduledAt } = fax;
+  const hasCover = coverText !== null;
+  // Listing a cancelled recipient would schedule it again.
+  const deliveries = fax.deliveries.filter(({ status }) => status !== 'cancelled');
+  return {
+    ...createForwardDraft(id, fax.document.pages.slice(hasCover ? 1 : 0)),
+    recipients: deliveries.map(({ toNumber }) => toNumber),
+    hasCover,
+    coverText: coverText ?? '',
+    options: fax.options,
+    scheduledAt,
+    replyToId: fax.replyToId,
+    editedJob: { faxId: fax.entry.id, version: fax.version, scheduledAt },
+  };
+}
