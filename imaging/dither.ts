@@ -1,5 +1,7 @@
-import type { GreyImage } from './image';
-import { thresholdPage } from './threshold';
+import { type GreyImage, mapLevels } from './image';
+import { createPageGrid, eraseMarks } from './page-grid';
+import { enlargeImage } from './resize';
+import { MIN_SHADING_LEVEL, thresholdPage } from './threshold';
 
 const SCREEN_SIZE = 6;
 /**
@@ -19,7 +21,13 @@ const SCREEN_THRESHOLDS = Uint8Array.from(
   SCREEN_ORDER,
   (rank) => 255 * (1 - (rank + 0.5) / SCREEN_ORDER.length),
 );
-const MIN_PAPER_LEVEL = 215;
+/** Tones beyond these are plain paper and solid ink, which cost almost nothing to send. */
+const WHITE_POINT = 220;
+const BLACK_POINT = 60;
+/** In cells: marks up to twice this wide are print, and stay solid. */
+const SOLID_STROKE_RADIUS = 2;
+/** The gamma of the mid-tones at darkness 1, and its inverse at -1. */
+const MAX_GAMMA = 2;
 
 /** Halftones every pixel of `image` with a clustered-dot screen. */
 export function halftoneImage({ width, height, pixels: source }: GreyImage): GreyImage {
@@ -33,11 +41,28 @@ export function halftoneImage({ width, height, pixels: source }: GreyImage): Gre
   return { width, height, pixels };
 }
 
-/** Binarizes a page whose paper is white, with solid ink and halftoned mid-tones. */
+function applyToneCurve(page: GreyImage, darkness: number): GreyImage {
+  return mapLevels(page, (level) => {
+    const tone = Math.max(0, level - BLACK_POINT) / (WHITE_POINT - BLACK_POINT);
+    return 255 * tone ** (MAX_GAMMA ** darkness);
+  });
+}
+
+/** Binarizes a page whose paper is white: print stays solid, shading and pictures are halftoned. */
 export function ditherPage(page: GreyImage, darkness: number): GreyImage {
-  const ink = thresholdPage(page, darkness).pixels;
-  const pixels = page.pixels.map((level, index) =>
-    level > MIN_PAPER_LEVEL ? 255 : level & ink[index],
-  );
-  return halftoneImage({ ...page, pixels });
+  const grid = createPageGrid(page);
+  const result = thresholdPage(page, darkness, grid);
+  const { pixels } = result;
+  const halftone = halftoneImage(applyToneCurve(page, darkness)).pixels;
+  const shading = enlargeImage(
+    eraseMarks(grid.cellMaxima, SOLID_STROKE_RADIUS),
+    grid.cellSize,
+    page,
+  ).pixels;
+  for (let index = pixels.length - 1; index >= 0; index--) {
+    if (shading[index] >= WHITE_POINT) continue;
+    const isPicture = shading[index] < MIN_SHADING_LEVEL;
+    pixels[index] = isPicture ? halftone[index] : halftone[index] & pixels[index];
+  }
+  return result;
 }

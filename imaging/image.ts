@@ -36,6 +36,17 @@ export function convertToGrey({ width, height, pixels: rgba }: RgbaImage): GreyI
   return { width, height, pixels };
 }
 
+/** Applies `transform` to each pixel's level through a lookup table, clamping the result. */
+export function mapLevels(
+  { width, height, pixels: source }: GreyImage,
+  transform: (level: number) => number,
+): GreyImage {
+  const table = Uint8ClampedArray.from({ length: 256 }, (_, level) => transform(level));
+  const pixels = new Uint8Array(source.length);
+  for (let index = source.length - 1; index >= 0; index--) pixels[index] = table[source[index]];
+  return { width, height, pixels };
+}
+
 /** Rotates clockwise by `quarterTurns`, which may be any integer. */
 export function rotateImage(image: GreyImage, quarterTurns: number): GreyImage {
   const turnCount = ((quarterTurns % 4) + 4) % 4;

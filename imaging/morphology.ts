@@ -1,4 +1,4 @@
-import type { GreyImage } from './image';
+import { type GreyImage, mapLevels } from './image';
 
 /**
  * Takes the maximum over `radius` pixels on both sides along each row, and transposes the result
@@ -33,23 +33,55 @@ function dilateRowsAndTranspose(image: GreyImage, radius: number): GreyImage {
   return { width: height, height: width, pixels };
 }
 
-function invertImage({ width, height, pixels: source }: GreyImage): GreyImage {
-  const pixels = new Uint8Array(source.length);
-  for (let index = source.length - 1; index >= 0; index--) pixels[index] = 255 - source[index];
-  return { width, height, pixels };
+function invertImage(image: GreyImage): GreyImage {
+  return mapLevels(image, (level) => 255 - level);
 }
 
-/** Replaces each pixel with the maximum of the square of `radius` around it. */
-export function dilateImage(image: GreyImage, radius: number): GreyImage {
-  return dilateRowsAndTranspose(dilateRowsAndTranspose(image, radius), radius);
+/** Replaces each pixel with the maximum within `radiusX` columns and `radiusY` rows of it. */
+export function dilateImage(
+  image: GreyImage,
+  radiusX: number,
+  radiusY: number = radiusX,
+): GreyImage {
+  return dilateRowsAndTranspose(dilateRowsAndTranspose(image, radiusX), radiusY);
 }
 
-/** Replaces each pixel with the minimum of the square of `radius` around it. */
-export function erodeImage(image: GreyImage, radius: number): GreyImage {
-  return invertImage(dilateImage(invertImage(image), radius));
+/** Replaces each pixel with the minimum within `radiusX` columns and `radiusY` rows of it. */
+export function erodeImage(
+  image: GreyImage,
+  radiusX: number,
+  radiusY: number = radiusX,
+): GreyImage {
+  return invertImage(dilateImage(invertImage(image), radiusX, radiusY));
 }
 
 /** Erases dark marks up to `2 * radius` pixels wide, and leaves all other edges where they are. */
 export function closeImage(image: GreyImage, radius: number): GreyImage {
   return erodeImage(dilateImage(image, radius), radius);
+}
+
+/** Shrinks by `factor`, keeping the darkest pixel of each block. */
+export function shrinkToMinima(image: GreyImage, factor: number): GreyImage {
+  const { width: sourceWidth, pixels: source } = image;
+  const width = Math.ceil(sourceWidth / factor);
+  const height = Math.ceil(image.height / factor);
+  const pixels = new Uint8Array(width * height).fill(255);
+  for (let y = 0, offset = 0; y < image.height; y++) {
+    const rowEnd = offset + sourceWidth;
+    for (let index = Math.floor(y / factor) * width; offset < rowEnd; index++) {
+      const blockEnd = offset + factor < rowEnd ? offset + factor : rowEnd;
+      let minimum = pixels[index];
+      for (; offset < blockEnd; offset++) {
+        const level = source[offset];
+        if (level < minimum) minimum = level;
+      }
+      pixels[index] = minimum;
+    }
+  }
+  return { width, height, pixels };
+}
+
+/** Shrinks by `factor`, keeping the lightest pixel of each block. */
+export function shrinkToMaxima(image: GreyImage, factor: number): GreyImage {
+  return invertImage(shrinkToMinima(invertImage(image), factor));
 }

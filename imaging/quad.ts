@@ -60,9 +60,14 @@ export function getQuadArea(quad: Quad): number {
   );
 }
 
+/** Rules out corners that nearly coincide or line up, for which the perspective has no solution. */
+const MIN_CORNER_CROSS_PRODUCT = 1e-4;
+
 /** Only a convex, clockwise quad can be a photographed rectangle. */
 export function isConvexQuad(quad: Quad): boolean {
   return quad.every(
-    (point, index) => getCrossProduct(point, quad[(index + 1) % 4], quad[(index + 2) % 4]) > 0,
+    (point, index) =>
+      getCrossProduct(point, quad[(index + 1) % 4], quad[(index + 2) % 4]) >
+      MIN_CORNER_CROSS_PRODUCT,
   );
 }

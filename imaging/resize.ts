@@ -41,12 +41,16 @@ interface InterpolationTable {
   weights: Int32Array;
 }
 
-function createInterpolationTable(sourceLength: number, length: number): InterpolationTable {
+function createInterpolationTable(
+  sourceLength: number,
+  length: number,
+  scale: number,
+): InterpolationTable {
   const lowIndices = new Int32Array(length);
   const highIndices = new Int32Array(length);
   const weights = new Int32Array(length);
   for (let index = 0; index < length; index++) {
-    const position = Math.max(0, ((index + 0.5) * sourceLength) / length - 0.5);
+    const position = Math.max(0, (index + 0.5) / scale - 0.5);
     lowIndices[index] = Math.floor(position);
     highIndices[index] = Math.min(lowIndices[index] + 1, sourceLength - 1);
     weights[index] = Math.round((position - lowIndices[index]) * 256);
@@ -54,9 +58,9 @@ function createInterpolationTable(sourceLength: number, length: number): Interpo
   return { lowIndices, highIndices, weights };
 }
 
-function interpolateWidth(image: GreyImage, width: number): GreyImage {
+function interpolateWidth(image: GreyImage, width: number, scale: number): GreyImage {
   const { height, pixels: source } = image;
-  const { lowIndices, highIndices, weights } = createInterpolationTable(image.width, width);
+  const { lowIndices, highIndices, weights } = createInterpolationTable(image.width, width, scale);
   const pixels = new Uint8Array(width * height);
   for (let y = 0, index = 0; y < height; y++) {
     const rowOffset = y * image.width;
@@ -69,9 +73,13 @@ function interpolateWidth(image: GreyImage, width: number): GreyImage {
   return { width, height, pixels };
 }
 
-function interpolateHeight(image: GreyImage, height: number): GreyImage {
+function interpolateHeight(image: GreyImage, height: number, scale: number): GreyImage {
   const { width, pixels: source } = image;
-  const { lowIndices, highIndices, weights } = createInterpolationTable(image.height, height);
+  const { lowIndices, highIndices, weights } = createInterpolationTable(
+    image.height,
+    height,
+    scale,
+  );
   const pixels = new Uint8Array(width * height);
   for (let y = 0, index = 0; y < height; y++) {
     const weight = weights[y];
@@ -90,5 +98,11 @@ export function resizeImage(image: GreyImage, size: Size): GreyImage {
   const factor = Math.floor(Math.min(image.width / size.width, image.height / size.height));
   const source = shrinkImage(image, factor);
   if (source.width === size.width && source.height === size.height) return source;
-  return interpolateHeight(interpolateWidth(source, size.width), size.height);
+  const stretched = interpolateWidth(source, size.width, size.width / source.width);
+  return interpolateHeight(stretched, size.height, size.height / source.height);
+}
+
+/** Interpolates `image`, which was shrunk by `factor`, back to its original `size`. */
+export function enlargeImage(image: GreyImage, factor: number, size: Size): GreyImage {
+  return interpolateHeight(interpolateWidth(image, size.width, factor), size.height, factor);
 }

@@ -14,6 +14,8 @@ const MIN_SIDE_LENGTH = 20;
 const CORNER_LENGTH = 10;
 const CORNER_WEIGHT = 0.5;
 const OVERSHOOT_PENALTY = 1;
+/** Cropping this far inside the edge, under 1 mm, leaves no black sliver of desk on the page. */
+const EDGE_INSET = 0.4;
 /** A corner may lie this far outside the frame. */
 export const MAX_CORNER_OVERHANG = 8;
 
@@ -43,7 +45,8 @@ function createBoundary({ line, inliers, reversedInliers }: EdgeLine, origin: nu
   for (let position = 1; position < 2 * origin; position++) {
     support[position] += support[position - 1];
   }
-  return { line, isFrame: false, cumulativeSupport: support, origin };
+  const insetLine = { ...line, offset: line.offset + EDGE_INSET };
+  return { line: insetLine, isFrame: false, cumulativeSupport: support, origin };
 }
 
 /** Returns each of `lines` with the paper on either side, and the four sides of the frame. */

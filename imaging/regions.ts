@@ -1,0 +1,67 @@
+import type { GreyImage, Size } from './image';
+
+/** Calls `visit` with the index of each of the up to four pixels that share a side with `index`. */
+export function visitNeighbours(
+  { width, height }: Size,
+  index: number,
+  visit: (neighbour: number) => void,
+): void {
+  const x = index % width;
+  if (x > 0) visit(index - 1);
+  if (x < width - 1) visit(index + 1);
+  if (index >= width) visit(index - width);
+  if (index < width * (height - 1)) visit(index + width);
+}
+
+/** Returns the pixel indices of each 4-connected region in which `mask` is 1. */
+export function findRegions({ width, pixels: mask }: GreyImage): Int32Array[] {
+  const pending = mask.slice();
+  const lastRowStart = mask.length - width;
+  // The regions are consecutive slices of one breadth-first queue.
+  const queue = new Int32Array(mask.length);
+  let queueLength = 0;
+  const enqueuePixel = (index: number): void => {
+    pending[index] = 0;
+    queue[queueLength++] = index;
+  };
+
+  const regions: Int32Array[] = [];
+  for (let seed = pending.indexOf(1); seed >= 0; seed = pending.indexOf(1, seed)) {
+    const regionStart = queueLength;
+    enqueuePixel(seed);
+    for (let next = regionStart; next < queueLength; next++) {
+      const index = queue[next];
+      const x = index % width;
+      if (x > 0 && pending[index - 1]) enqueuePixel(index - 1);
+      if (x < width - 1 && pending[index + 1]) enqueuePixel(index + 1);
+      if (index >= width && pending[index - width]) enqueuePixel(index - width);
+      if (index < lastRowStart && pending[index + width]) enqueuePixel(index + width);
+    }
+    regions.push(queue.subarray(regionStart, queueLength));
+  }
+  return regions;
+}
+
+/** Raises each dark area that does not reach the border to the level around it (priority flood). */
+export function fillHoles(image: GreyImage): GreyImage {
+  const { width, height, pixels: source } = image;
+  const pixels = new Uint8Array(source.length);
+  const isQueued = new Uint8Array(source.length);
+  const queues = Array.from({ length: 256 }, (): number[] => []);
+  let floodLevel = 0;
+  const enqueuePixel = (index: number): void => {
+    if (isQueued[index]) return;
+    isQueued[index] = 1;
+    pixels[index] = source[index] > floodLevel ? source[index] : floodLevel;
+    queues[pixels[index]].push(index);
+  };
+
+  for (let x = 0; x < width; x++) [x, source.length - 1 - x].forEach(enqueuePixel);
+  for (let y = 0; y < height; y++) [y * width, (y + 1) * width - 1].forEach(enqueuePixel);
+  for (; floodLevel < queues.length; floodLevel++) {
+    const queue = queues[floodLevel];
+    for (let next = 0; next < queue.length; next++)
+      visitNeighbours(image, queue[next], enqueuePixel);
+  }
+  return { width, height, pixels };
+}
