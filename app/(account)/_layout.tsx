@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Stack } from 'expo-router';
 
+import { DraftProvider } from '@/components/compose/draft-provider';
 import { AccountGate } from '@/components/shell/account-gate';
 import { SignInRedirect } from '@/components/shell/sign-in-redirect';
 import { SessionProvider } from '@/contexts/session-context';
@@ -19,7 +20,9 @@ export default function AccountLayout(): ReactNode {
   return (
     <SessionProvider key={authState.accountId} accountId={authState.accountId}>
       <AccountGate>
-        <Stack screenOptions={{ headerShown: false }} />
+        <DraftProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </DraftProvider>
       </AccountGate>
     </SessionProvider>
   );

@@ -26,7 +26,10 @@ export interface PageActions {
   /** Sets a photo's crop, filter and local preview. An attached JPEG or PNG becomes a photo. */
   adjustPhoto(pageId: string, adjustment: PhotoAdjustment, previewPng?: Uint8Array): Promise<void>;
   /** `overlayUri` is a PNG of the items alone that covers the page. Null removes the edit. */
-  setPageEdit(pageId: string, edit: { items: EditItem[]; overlayUri: string } | null): Promise<void>;
+  setPageEdit(
+    pageId: string,
+    edit: { items: EditItem[]; overlayUri: string } | null,
+  ): Promise<void>;
   /** `toIndex` is an index of `draft.pages`, which does not hold the cover. */
   movePage(pageId: string, toIndex: number): void;
   rotatePage(pageId: string): void;
