@@ -3,19 +3,22 @@ import { sliceRows } from './regions';
 
 /** The fraction of a page, at its end, in which a break is sought. */
 const BREAK_SEARCH_FRACTION = 0.08;
+/** Blank rows sought on each side of a break, so that dots stay with their letters. */
+const BREAK_CLEARANCE = 4;
 
-function measureRowInk({ width, pixels }: GreyImage, y: number): number {
+function measureInk(image: GreyImage, top: number, bottom: number): number {
+  const { pixels } = sliceRows(image, top, bottom);
   let ink = 0;
-  for (let index = y * width; index < (y + 1) * width; index++) ink += WHITE - pixels[index];
+  for (let index = 0; index < pixels.length; index++) ink += WHITE - pixels[index];
   return ink;
 }
 
-/** Returns the last of the rows from `minY` to `maxY` that have the least ink. */
+/** Returns the last of the rows from `minY` to `maxY` that have the least ink around them. */
 function findBreakRow(image: GreyImage, minY: number, maxY: number): number {
   let breakY = maxY;
   let minInk = Infinity;
   for (let y = maxY; y >= minY && minInk > 0; y--) {
-    const ink = measureRowInk(image, y);
+    const ink = measureInk(image, y - BREAK_CLEARANCE, y + BREAK_CLEARANCE);
     if (ink < minInk) [breakY, minInk] = [y, ink];
   }
   return breakY;
@@ -38,7 +41,7 @@ export function splitAtBlankRows(image: GreyImage, maxHeight: number): GreyImage
 export function trimBlankRows(image: GreyImage, targetHeight: number): GreyImage {
   let top = 0;
   let bottom = image.height;
-  while (bottom - top > targetHeight && measureRowInk(image, bottom - 1) === 0) bottom--;
-  while (bottom - top > targetHeight && measureRowInk(image, top) === 0) top++;
+  while (bottom - top > targetHeight && measureInk(image, bottom - 1, bottom) === 0) bottom--;
+  while (bottom - top > targetHeight && measureInk(image, top, top + 1) === 0) top++;
   return sliceRows(image, top, bottom);
 }

@@ -29,13 +29,11 @@ export function cropImage(image: GreyImage, { left, top, width, height }: Region
   return crop;
 }
 
-/** Stops counting at `maxCount`. */
-export function countBlackPixels(image: GreyImage, region: Region, maxCount = Infinity): number {
+export function countBlackPixels(image: GreyImage, region: Region): number {
   let count = 0;
-  for (let y = region.top; y < region.top + region.height && count < maxCount; y++) {
+  for (let y = region.top; y < region.top + region.height; y++) {
     const offset = y * image.width + region.left;
-    const row = image.pixels.subarray(offset, offset + region.width);
-    for (let x = 0; x < row.length; x++) if (row[x] === BLACK) count++;
+    for (let x = 0; x < region.width; x++) if (image.pixels[offset + x] === BLACK) count++;
   }
-  return Math.min(count, maxCount);
+  return count;
 }

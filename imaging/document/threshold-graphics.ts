@@ -1,45 +1,118 @@
 import { BLACK, type GreyImage, WHITE, createGreyImage } from '../image';
+import { RunScanner } from './runs';
 
-/** Levels at or below this are always ink, and levels at or above the next are always paper. */
-const MAX_CERTAIN_INK_LEVEL = 48;
+export const MAX_CERTAIN_INK_LEVEL = 48;
 const MIN_CERTAIN_PAPER_LEVEL = 232;
 /** A uniform area darker than this stays solid. A lighter one is a tint, and goes white. */
 export const MIN_TINT_LEVEL = 112;
 /** A smaller difference between neighbours is noise, or the edge of a faint tint. */
-const MIN_EDGE_CONTRAST = 40;
-/** Where the threshold lies between the darkest and the lightest neighbour, in 256ths. */
-const THRESHOLD_POSITION = 148;
-const RADIUS = 2;
-const WHITE_WORD = -1;
+export const MIN_EDGE_CONTRAST = 40;
 
-function isInk(pixels: Uint8Array, index: number, width: number): boolean {
-  const level = pixels[index];
-  if (level >= MIN_CERTAIN_PAPER_LEVEL) return false;
-  if (level <= MAX_CERTAIN_INK_LEVEL) return true;
-  if (index < RADIUS * width || index >= pixels.length - RADIUS * width)
-    return level < MIN_TINT_LEVEL;
-  let min = level;
-  let max = level;
-  for (let distance = 1; distance <= RADIUS; distance++) {
-    const left = pixels[index - distance];
-    const right = pixels[index + distance];
-    const above = pixels[index - distance * width];
-    const below = pixels[index + distance * width];
-    min = Math.min(min, left, right, above, below);
-    max = Math.max(max, left, right, above, below);
-  }
-  if (max - min < MIN_EDGE_CONTRAST) return level < MIN_TINT_LEVEL;
-  return (level - min) << 8 < (max - min) * THRESHOLD_POSITION;
+/** Where the threshold lies between the darkest and the lightest neighbour, in 256ths. */
+const THRESHOLD_POSITION = 132;
+/**
+ * A pixel this close to the threshold copies the pixel above it. That straightens stems, and
+ * Group 4 codes an edge that does not move in one bit.
+ */
+const HYSTERESIS = 48;
+
+export interface ThresholdOptions {
+  /** A uniform area of about this level gets the opposite of its usual colour. */
+  invertedLevel?: number;
+  /** A buffer of the same size as the input, to be overwritten. */
+  output?: GreyImage;
 }
 
-/** Binarizes noise-free text and graphics. A bilevel image comes back unchanged. */
-export function thresholdGraphics(image: GreyImage): GreyImage {
+/** Returns the colour of a uniform area, by level. */
+function createAreaColours(invertedLevel = Infinity): Uint8Array {
+  return Uint8Array.from({ length: 256 }, (_, level) => {
+    const isInverted = Math.abs(level - invertedLevel) <= MIN_EDGE_CONTRAST / 2;
+    const isDark = level < MIN_TINT_LEVEL;
+    return isDark === isInverted ? WHITE : BLACK;
+  });
+}
+
+/** Branch-free, since the order of neighbouring levels cannot be predicted. */
+function getLesser(first: number, second: number): number {
+  return second + ((first - second) & ((first - second) >> 31));
+}
+
+function getGreater(first: number, second: number): number {
+  return first - ((first - second) & ((first - second) >> 31));
+}
+
+/** Compares a mid-tone pixel with its neighbours up to two pixels away in each direction. */
+function thresholdPixel(
+  pixels: Uint8Array,
+  index: number,
+  width: number,
+  colourAbove: number,
+  areaColour: number,
+): number {
+  const level = pixels[index];
+  const left = pixels[index - 1];
+  const right = pixels[index + 1];
+  const above = pixels[index - width];
+  const below = pixels[index + width];
+  const farLeft = pixels[index - 2];
+  const farRight = pixels[index + 2];
+  const farAbove = pixels[index - 2 * width];
+  const farBelow = pixels[index + 2 * width];
+  if (
+    farLeft === level &&
+    farRight === level &&
+    farAbove === level &&
+    farBelow === level &&
+    left === level &&
+    above === level
+  )
+    return areaColour;
+
+  const nearMin = getLesser(getLesser(left, right), getLesser(above, below));
+  const farMin = getLesser(getLesser(farLeft, farRight), getLesser(farAbove, farBelow));
+  const nearMax = getGreater(getGreater(left, right), getGreater(above, below));
+  const farMax = getGreater(getGreater(farLeft, farRight), getGreater(farAbove, farBelow));
+  const min = getLesser(level, getLesser(nearMin, farMin));
+  const contrast = getGreater(level, getGreater(nearMax, farMax)) - min;
+  if (contrast < MIN_EDGE_CONTRAST) return areaColour;
+
+  // Across a horizontal edge, hysteresis would only shift the edge down and thin the stroke.
+  const verticalChange = Math.abs(above - level) + Math.abs(below - level);
+  const horizontalChange = Math.abs(left - level) + Math.abs(right - level);
+  const hysteresis = verticalChange > 2 * horizontalChange ? 0 : HYSTERESIS;
+  const position = THRESHOLD_POSITION + (colourAbove === BLACK ? hysteresis : -hysteresis);
+  return 256 * (level - min) < contrast * position ? BLACK : WHITE;
+}
+
+/**
+ * Binarizes text and graphics by local contrast, so that pale text turns black and tints turn
+ * white. A bilevel image comes back unchanged.
+ */
+export function thresholdGraphics(
+  image: GreyImage,
+  { invertedLevel, output = createGreyImage(image) }: ThresholdOptions = {},
+): GreyImage {
   const { width, pixels } = image;
-  const words = new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
-  const output = createGreyImage(image, WHITE);
-  for (let index = 0; index < pixels.length; index++) {
-    while (index + 4 < pixels.length && words.getInt32(index, true) === WHITE_WORD) index += 4;
-    if (isInk(pixels, index, width)) output.pixels[index] = BLACK;
+  const colours = output.pixels.fill(WHITE);
+  const areaColours = createAreaColours(invertedLevel);
+  const scanner = new RunScanner(pixels);
+  const pixelCount = pixels.length;
+  const borderLength = 2 * width;
+
+  let index = 0;
+  while (index < pixelCount) {
+    const level = pixels[index];
+    if (level === WHITE) {
+      index = scanner.findRunEnd(WHITE, index + 1, pixelCount);
+      continue;
+    }
+    const isMidTone = level > MAX_CERTAIN_INK_LEVEL && level < MIN_CERTAIN_PAPER_LEVEL;
+    const hasNeighbours = index >= borderLength && index < pixelCount - borderLength;
+    colours[index] =
+      isMidTone && hasNeighbours
+        ? thresholdPixel(pixels, index, width, colours[index - width], areaColours[level])
+        : areaColours[level];
+    index++;
   }
   return output;
 }

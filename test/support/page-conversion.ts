@@ -11,13 +11,25 @@ import type { Renderer } from '@/functions/src/rendering/renderer';
 import { createSourceFile } from '@/functions/src/rendering/source-file';
 
 /** Renders the first page and then the rest in batches, as the app does. */
-export async function convertAttachment(renderer: Renderer, bytes: Uint8Array, { rotation = 0, onFirstPage }: { rotation?: Rotation; onFirstPage?: () => void } = {}) {
+export async function convertAttachment(
+  renderer: Renderer,
+  bytes: Uint8Array,
+  { rotation = 0, onFirstPage }: { rotation?: Rotation; onFirstPage?: () => void } = {},
+) {
   assertByteCount(bytes.length);
   const file = createSourceFile(randomUUID(), [bytes]);
-  const { pages, sourcePageCount } = await renderFile(renderer, file, { rotation, firstPageIndex: 0, pageLimit: 1 });
+  const { pages, sourcePageCount } = await renderFile(renderer, file, {
+    rotation,
+    firstPageIndex: 0,
+    pageLimit: 1,
+  });
   onFirstPage?.();
   while (pages.length < sourcePageCount) {
-    const batch = await renderFile(renderer, file, { rotation, firstPageIndex: pages.length, pageLimit: MAX_RENDER_BATCH_SIZE });
+    const batch = await renderFile(renderer, file, {
+      rotation,
+      firstPageIndex: pages.length,
+      pageLimit: MAX_RENDER_BATCH_SIZE,
+    });
     pages.push(...batch.pages);
   }
   return pages;

@@ -6,6 +6,8 @@ import { SIDE_MARGIN } from './page-layout';
 
 /** Less ink than one small letter. */
 const MAX_BLANK_PAGE_PIXELS = 24;
+/** A blank page codes to far fewer bytes, so a longer page needs no count of its pixels. */
+const MAX_BLANK_PAGE_BYTES = 1024;
 
 export interface EncodedPage {
   /** Group 4 data of FAX_PAGE_WIDTH by FAX_PAGE_HEIGHT pixels. */
@@ -24,9 +26,12 @@ export function encodePage(page: GreyImage): EncodedPage {
     left,
     width: SIDE_MARGIN,
   }));
+  const data = encodeGroup4(page);
   return {
-    data: encodeGroup4(page),
-    isBlank: countBlackPixels(page, wholePage, MAX_BLANK_PAGE_PIXELS + 1) <= MAX_BLANK_PAGE_PIXELS,
-    hasMarginInk: margins.some((margin) => countBlackPixels(page, margin, 1) > 0),
+    data,
+    isBlank:
+      data.length <= MAX_BLANK_PAGE_BYTES &&
+      countBlackPixels(page, wholePage) <= MAX_BLANK_PAGE_PIXELS,
+    hasMarginInk: margins.some((margin) => countBlackPixels(page, margin) > 0),
   };
 }

@@ -1,5 +1,6 @@
 // ITU-T T.6 coding. The names a0, a1, a2, b1 and b2 are the standard's own.
-import { type GreyImage, WHITE } from '@/imaging/image';
+import { RunScanner } from '@/imaging/document/runs';
+import { BLACK, type GreyImage, WHITE } from '@/imaging/image';
 
 import {
   BLACK_RUN_CODES,
@@ -66,21 +67,17 @@ class CodeWriter {
 
 /** Fills `changes` with the columns where the colour changes; even indexes start black runs. */
 function findChanges(
-  pixels: DataView,
+  scanner: RunScanner,
   rowOffset: number,
   width: number,
   changes: Int32Array,
 ): void {
+  const endIndex = rowOffset + width;
   let changeCount = 0;
-  let level = WHITE;
-  let levelWord = -1;
-  for (let x = 0; x < width;) {
-    // Comparing four pixels at a time crosses long runs quickly.
-    while (x + 4 <= width && pixels.getInt32(rowOffset + x, true) === levelWord) x += 4;
-    while (x < width && pixels.getUint8(rowOffset + x) === level) x++;
-    if (x < width) changes[changeCount++] = x++;
-    level ^= WHITE;
-    levelWord = ~levelWord;
+  let index = scanner.findRunEnd(WHITE, rowOffset, endIndex);
+  while (index < endIndex) {
+    changes[changeCount++] = index - rowOffset;
+    index = scanner.findRunEnd(changeCount % 2 === 0 ? WHITE : BLACK, index + 1, endIndex);
   }
   changes.fill(width, changeCount, changeCount + SENTINEL_COUNT);
 }
@@ -122,12 +119,12 @@ function encodeRow(
 
 /** Encodes a bilevel image as one Group 4 block, which TIFF and PDF both embed unchanged. */
 export function encodeGroup4({ width, height, pixels }: GreyImage): Uint8Array {
-  const pixelView = new DataView(pixels.buffer, pixels.byteOffset, pixels.byteLength);
+  const scanner = new RunScanner(pixels);
   const writer = new CodeWriter();
   let changes = new Int32Array(width + SENTINEL_COUNT);
   let reference = new Int32Array(width + SENTINEL_COUNT).fill(width);
   for (let y = 0; y < height; y++) {
-    findChanges(pixelView, y * width, width, changes);
+    findChanges(scanner, y * width, width, changes);
     encodeRow(writer, changes, reference, width);
     [changes, reference] = [reference, changes];
   }

@@ -1,7 +1,7 @@
 import { ApiError } from '@/domain/api/errors';
 import type { Rotation } from '@/domain/models/primitives';
 import { binarizeDocument } from '@/imaging/document/binarize-document';
-import type { GreyImage } from '@/imaging/image';
+import { type GreyImage, WHITE, createGreyImage } from '@/imaging/image';
 
 import { FAX_PAGE_SIZE, getCentredPosition, planPlacement } from '../page-layout';
 import type { SourceFile } from '../source-file';
@@ -9,7 +9,9 @@ import { type OpenPdf, readPdf } from './pdfium';
 
 const FPDF_BITMAP_GRAY = 1;
 const FPDF_ANNOT = 0x01;
-const OPAQUE_WHITE = 0xffffffff;
+
+/** Reused, because allocating 4 MB for each page costs more than thresholding it. */
+let bilevelPage: GreyImage | undefined;
 
 function drawPage(
   { library, formHandle }: OpenPdf,
@@ -39,6 +41,7 @@ export function countPdfPages(file: SourceFile): Promise<number> {
   });
 }
 
+/** The next call overwrites the result. */
 export function renderPdfPage(
   file: SourceFile,
   pageIndex: number,
@@ -51,11 +54,13 @@ export function renderPdfPage(
     if (!pageHandle) throw new ApiError('file_damaged', `Page index ${pageIndex} failed to load`);
     const bitmapHandle = library.FPDFBitmap_CreateEx(width, height, FPDF_BITMAP_GRAY, 0, 0);
     try {
-      library.FPDFBitmap_FillRect(bitmapHandle, 0, 0, width, height, OPAQUE_WHITE);
-      drawPage(pdf, pageHandle, bitmapHandle, rotation);
       const pointer = library.FPDFBitmap_GetBuffer(bitmapHandle);
+      library.pdfium.HEAPU8.fill(WHITE, pointer, pointer + width * height);
+      drawPage(pdf, pageHandle, bitmapHandle, rotation);
+      // Drawing can grow the heap, which detaches any earlier view of it.
       const pixels = library.pdfium.HEAPU8.subarray(pointer, pointer + width * height);
-      return binarizeDocument({ width, height, pixels });
+      bilevelPage ??= createGreyImage(FAX_PAGE_SIZE);
+      return binarizeDocument({ width, height, pixels }, bilevelPage);
     } finally {
       library.FPDFBitmap_Destroy(bitmapHandle);
       library.FPDF_ClosePage(pageHandle);
