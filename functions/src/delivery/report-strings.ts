@@ -4,7 +4,7 @@ import type { Language } from '@/domain/models/primitives';
 const ENGLISH = {
   /** A BCP 47 tag for Intl. */
   locale: 'en-GB',
-  listSeparator: ', ',
+  listSeparator: ' · ',
   title: 'Transmission report',
   sender: 'From',
   senderNumber: 'Fax number',
@@ -21,7 +21,7 @@ const ENGLISH = {
   formatRecipient: (number: string): string => `To ${number}`,
   formatCall: (position: string): string => `Call ${position}`,
   formatResend: (position: string): string => `Call ${position} (resent)`,
-  formatPagesSent: (sent: string, total: string): string => `pages sent: ${sent} of ${total}`,
+  formatPagesSent: (sent: string, total: string): string => `Pages sent: ${sent} of ${total}`,
   statuses: {
     scheduled: 'Scheduled',
     queued: 'Queued',

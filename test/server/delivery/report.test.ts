@@ -32,8 +32,8 @@ function getReportValues(language: Language, timeZone: string, changes: Partial<
 test('each call has its time with the offset, result, pages and duration', () => {
   expect(getReportValues('en', 'Asia/Tehran')[1]).toEqual([
     'Delivered',
-    expect.stringMatching(/^10 January 2027.*09:30:00 GMT\+3:30\nThe line failed.*1 of 2, 2 sec/),
-    expect.stringMatching(/^10 January 2027.*09:35:04 GMT\+3:30\nDelivered.*2 of 2, 3 sec/),
+    expect.stringMatching(/^10 January 2027.*09:30:00 GMT\+3:30\nThe line failed.*1 of 2 · 2 sec/),
+    expect.stringMatching(/^10 January 2027.*09:35:04 GMT\+3:30\nDelivered.*2 of 2 · 3 sec/),
   ]);
 });
 
