@@ -10,11 +10,15 @@ import { i18n } from './i18n';
 const DATE_PATTERNS = {
   time: { en: 'HH:mm', fa: 'HH:mm' },
   weekday: { en: 'EEE', fa: 'EEEE' },
+  weekdayInitial: { en: 'EEEEE', fa: 'EEEEE' },
+  day: { en: 'd', fa: 'd' },
   dayMonth: { en: 'd MMM', fa: 'd MMMM' },
   dayMonthYear: { en: 'd MMM yyyy', fa: 'd MMMM yyyy' },
+  fullDate: { en: 'EEE d MMM yyyy', fa: 'EEEE d MMMM yyyy' },
   month: { en: 'MMMM', fa: 'MMMM' },
   monthYear: { en: 'MMMM yyyy', fa: 'MMMM yyyy' },
   year: { en: 'yyyy', fa: 'yyyy' },
+  zoneOffset: { en: "'UTC'xxx", fa: "'UTC'xxx" },
 } as const;
 
 export type DateStyle = keyof typeof DATE_PATTERNS;

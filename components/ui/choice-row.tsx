@@ -9,7 +9,10 @@ const ROLE_ICONS = {
   checkbox: { checked: 'check-box', unchecked: 'check-box-outline-blank' },
 } as const;
 
-interface ChoiceRowProps extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'disabled'> {
+interface ChoiceRowProps extends Pick<
+  RowProps,
+  'title' | 'detail' | 'icon' | 'disabled' | 'style'
+> {
   role?: keyof typeof ROLE_ICONS;
   isChecked: boolean;
   onPress(): void;

@@ -16,6 +16,7 @@ export const common = {
   increase: 'Increase {{name}}',
   decrease: 'Decrease {{name}}',
   newFax: 'New fax',
+  unknownSender: 'Unknown sender',
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',

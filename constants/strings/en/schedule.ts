@@ -1,1 +1,20 @@
-export const schedule = {};
+export const schedule = {
+  title: 'Schedule',
+  description: 'Send at a time you choose',
+  change: 'Change the time',
+  sheetTitle: 'When should it go?',
+  confirm: 'Set time',
+  inAnHour: 'In an hour',
+  tomorrowMorning: 'Tomorrow morning',
+  date: 'Date',
+  time: 'Time',
+  skippedTime: 'Clocks go forward that night, so this time doesn’t exist. Choose another.',
+  hasPassed: 'This time has passed. Choose a new one.',
+  inMinutes_one: 'in a minute',
+  inMinutes_other: 'in {{count, number}} minutes',
+  inHours_one: 'in an hour',
+  inHours_other: 'in {{count, number}} hours',
+  inDays_one: 'in a day',
+  inDays_other: 'in {{count, number}} days',
+  picker: { choose: 'Choose', previousMonth: 'Previous month', nextMonth: 'Next month' },
+};

@@ -18,6 +18,7 @@ export const common: typeof english = {
   increase: 'افزایش {{name}}',
   decrease: 'کاهش {{name}}',
   newFax: 'فکس جدید',
+  unknownSender: 'فرستندهٔ ناشناس',
   today: 'امروز',
   yesterday: 'دیروز',
   tomorrow: 'فردا',
