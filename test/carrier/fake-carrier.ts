@@ -166,13 +166,13 @@ export class FakeCarrier implements Carrier {
       if (response.ok) this.announcedStates.set(path, serializedState);
     };
 
-    await Promise.all(
-      this.calls
-        .filter((call) => !call.isReleased)
-        .map((call) =>
-          postIfChanged({ kind: 'outbound', attemptId: call.attemptId }, this.getCallStatus(call)),
-        ),
-    );
+    // In sequence, because the Functions emulator starts a process for each concurrent request.
+    for (const call of this.calls.filter(({ isReleased }) => !isReleased)) {
+      await postIfChanged(
+        { kind: 'outbound', attemptId: call.attemptId },
+        this.getCallStatus(call),
+      );
+    }
     const inboundCalls = await this.listInbound();
     if (inboundCalls.length > 0) await postIfChanged({ kind: 'inbound' }, inboundCalls);
   }

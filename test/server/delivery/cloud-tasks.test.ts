@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { RequestListener } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import { deleteApp, initializeApp } from 'firebase-admin/app';
@@ -63,22 +64,31 @@ test('a task in the Tasks emulator runs the wakeUp function', async () => {
   expect(attemptsMade).toBe(1);
 }, 120_000);
 
+/** Enqueues one wake-up with `listener` in place of Cloud Tasks. */
+async function enqueueToListener(listener: RequestListener, dueAt = 0) {
+  const server = await startLoopbackServer(listener);
+  const CLOUD_TASKS_EMULATOR_HOST = new URL(server.origin).host;
+  jest.replaceProperty(process, 'env', { ...process.env, CLOUD_TASKS_EMULATOR_HOST });
+  await createCloudTasksQueue(getFunctions(app), 'europe-west3')
+    .enqueueWakeUp({ accountId: 'account', deliveryId: 'delivery' }, dueAt)
+    .finally(server.close);
+}
+
 // The Tasks emulator ignores schedule times, so this test reads the request itself.
 test("a task goes to its region's queue, without an id, for just after dueAt", async () => {
   const requests: { url?: string; body: unknown }[] = [];
-  const server = await startLoopbackServer(async (request, response) => {
+  const recordRequest: RequestListener = async (request, response) => {
     requests.push({ url: request.url, body: await json(request) });
     response.end();
-  });
-  const CLOUD_TASKS_EMULATOR_HOST = new URL(server.origin).host;
-  jest.replaceProperty(process, 'env', { ...process.env, CLOUD_TASKS_EMULATOR_HOST });
-
-  await createCloudTasksQueue(getFunctions(app), 'europe-west3')
-    .enqueueWakeUp({ accountId: 'account', deliveryId: 'delivery' }, Date.UTC(2027, 0, 10, 6))
-    .finally(server.close);
+  };
+  await enqueueToListener(recordRequest, Date.UTC(2027, 0, 10, 6));
 
   const [{ url, body }] = requests;
   expect(url).toBe(`/projects/${PROJECT_ID}/locations/europe-west3/queues/wakeUp/tasks`);
   expect(body).toHaveProperty('task.scheduleTime', '2027-01-10T06:00:00.100Z');
   expect(body).not.toHaveProperty('task.name');
+});
+
+test('a request that Cloud Tasks never answers rejects', async () => {
+  await expect(enqueueToListener(() => {})).rejects.toThrow('did not answer');
 });

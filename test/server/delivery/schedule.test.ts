@@ -93,6 +93,16 @@ describe('cancelJob', () => {
     });
   });
 
+  test('for all, too late, is refused although one recipient was cancelled earlier', async () => {
+    const faxId = await scheduleFax(HOUR_MS, { recipients: [getOkNumber(1), getOkNumber(2)] });
+    const { deliveries } = await sender.getFax(faxId);
+    await sender.call('cancelJob', { faxId, deliveryId: deliveries[0].id });
+    await server.runUntilIdle();
+    await expect(sender.call('cancelJob', { faxId })).rejects.toMatchObject({
+      code: 'job_already_started',
+    });
+  });
+
   test("with another job's deliveryId returns not_found", async () => {
     const { deliveries } = await sender.getFax(await scheduleFax(HOUR_MS));
     const request = { faxId: await scheduleFax(HOUR_MS), deliveryId: deliveries[0].id };
@@ -114,6 +124,12 @@ describe('sendNow', () => {
     await sender.call('sendNow', { faxId });
     await server.advanceTime(MINUTE_MS);
     expect((await sender.call('sendNow', { faxId })).entry.status).toBe('delivered');
+  });
+
+  test('for a suspended account returns cannot_send', async () => {
+    const faxId = await scheduleFax(HOUR_MS);
+    await sender.updateAccount({ canSend: false });
+    await expect(sender.call('sendNow', { faxId })).rejects.toMatchObject({ code: 'cannot_send' });
   });
 
   test('after the scheduled time returns job_already_started', async () => {
