@@ -5,6 +5,7 @@ import { Stack } from 'expo-router';
 import { DraftProvider } from '@/components/compose/draft-provider';
 import { AccountGate } from '@/components/shell/account-gate';
 import { SignInRedirect } from '@/components/shell/sign-in-redirect';
+import { ArchiveProvider } from '@/contexts/archive-context';
 import { SessionProvider } from '@/contexts/session-context';
 import { useAuthStore } from '@/hooks/use-auth-store';
 
@@ -20,9 +21,11 @@ export default function AccountLayout(): ReactNode {
   return (
     <SessionProvider key={authState.accountId} accountId={authState.accountId}>
       <AccountGate>
-        <DraftProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-        </DraftProvider>
+        <ArchiveProvider>
+          <DraftProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </DraftProvider>
+        </ArchiveProvider>
       </AccountGate>
     </SessionProvider>
   );

@@ -17,6 +17,8 @@ interface PageImageProps {
   /** Omit for a decorative thumbnail. */
   label?: string;
   aspectRatio?: number;
+  /** Decodes every pixel, so that the page stays sharp when a transform enlarges it. */
+  isZoomable?: boolean;
   /** Sets the width or the height; the other follows from `aspectRatio`. */
   style: StyleProp<ViewStyle>;
 }
@@ -26,6 +28,7 @@ export function PageImage({
   apiPath,
   label = '',
   aspectRatio = FAX_PAGE_ASPECT_RATIO,
+  isZoomable = false,
   style,
 }: PageImageProps): ReactNode {
   const styles = useStyles();
@@ -41,6 +44,9 @@ export function PageImage({
           accessibilityLabel={label}
           // Fax pixels are not square, so the frame's ratio decides the shape.
           contentFit="fill"
+          allowDownscaling={!isZoomable}
+          // A browser would otherwise start dragging the image instead of the page.
+          draggable={false}
           // A second copy on disk would outlive sign-out.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

@@ -13,6 +13,25 @@ const EVICTION_INTERVAL_BYTES = 10 * MEGABYTE;
 export interface FileCache {
   /** Resolves to a local URI for an API path, downloading the file unless it is cached. */
   getFileUri(apiPath: string): Promise<string>;
+  /** Resolves to the file's bytes, downloading the file unless it is cached. */
+  readFile(apiPath: string): Promise<Uint8Array>;
+  /** Downloads the file unless it is cached. Rejects when it cannot be stored. */
+  prefetchFile(apiPath: string): Promise<void>;
+}
+
+interface Download {
+  bytes: Uint8Array;
+  /** Null when the disk is full. */
+  storedUri: string | null;
+}
+
+function getFileName(apiPath: string): string {
+  return apiPath.replace(/[^\w.-]/g, '_');
+}
+
+export function createDataUri(apiPath: string, bytes: Uint8Array): string {
+  const mimeType = apiPath.endsWith('.png') ? 'image/png' : 'application/octet-stream';
+  return `data:${mimeType};base64,${fromByteArray(bytes)}`;
 }
 
 async function evictOldestFiles(files: LocalFileStore): Promise<void> {
@@ -27,7 +46,7 @@ async function evictOldestFiles(files: LocalFileStore): Promise<void> {
 }
 
 export function createFileCache(api: ApiClient, files: LocalFileStore): FileCache {
-  const pendingUriByPath = new Map<string, Promise<string>>();
+  const downloadByPath = new Map<string, Promise<Download>>();
   let bytesSinceEviction = EVICTION_INTERVAL_BYTES;
 
   async function storeFile(name: string, bytes: Uint8Array): Promise<string | null> {
@@ -40,24 +59,39 @@ export function createFileCache(api: ApiClient, files: LocalFileStore): FileCach
     return files.getFileUri(name);
   }
 
-  async function loadFileUri(apiPath: string): Promise<string> {
-    const name = apiPath.replace(/[^\w.-]/g, '_');
-    const cachedUri = await files.getFileUri(name).catch(() => null);
-    if (cachedUri) return cachedUri;
+  async function downloadAndStore(apiPath: string): Promise<Download> {
     const bytes = await api.downloadFile(apiPath);
-    // On a full disk the file is shown from memory.
-    const storedUri = await storeFile(name, bytes).catch(() => null);
-    const mimeType = apiPath.endsWith('.png') ? 'image/png' : 'application/octet-stream';
-    return storedUri ?? `data:${mimeType};base64,${fromByteArray(bytes)}`;
+    return { bytes, storedUri: await storeFile(getFileName(apiPath), bytes).catch(() => null) };
+  }
+
+  /** Concurrent calls for one path share a download. */
+  function downloadOnce(apiPath: string): Promise<Download> {
+    const download =
+      downloadByPath.get(apiPath) ??
+      downloadAndStore(apiPath).finally(() => downloadByPath.delete(apiPath));
+    downloadByPath.set(apiPath, download);
+    return download;
+  }
+
+  function findCachedUri(apiPath: string): Promise<string | null> {
+    return files.getFileUri(getFileName(apiPath)).catch(() => null);
   }
 
   return {
-    getFileUri(apiPath) {
-      const pendingUri =
-        pendingUriByPath.get(apiPath) ??
-        loadFileUri(apiPath).finally(() => pendingUriByPath.delete(apiPath));
-      pendingUriByPath.set(apiPath, pendingUri);
-      return pendingUri;
+    async getFileUri(apiPath) {
+      const cachedUri = await findCachedUri(apiPath);
+      if (cachedUri) return cachedUri;
+      const { bytes, storedUri } = await downloadOnce(apiPath);
+      // On a full disk the file is shown from memory.
+      return storedUri ?? createDataUri(apiPath, bytes);
+    },
+    async readFile(apiPath) {
+      const cachedBytes = await files.readFile(getFileName(apiPath)).catch(() => null);
+      return cachedBytes ?? (await downloadOnce(apiPath)).bytes;
+    },
+    async prefetchFile(apiPath) {
+      const uri = (await findCachedUri(apiPath)) ?? (await downloadOnce(apiPath)).storedUri;
+      if (!uri) throw new Error(`The file ${apiPath} could not be stored`);
     },
   };
 }

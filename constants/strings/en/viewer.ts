@@ -1,1 +1,28 @@
-export const viewer = {};
+export const viewer = {
+  title: 'Fax',
+  zoomArea: 'Page, with zoom',
+  pagePosition: 'Page {{number, number}} of {{total, number}}',
+  goToPage: 'Go to page {{number, number}}',
+  reply: 'Reply',
+  forward: 'Forward',
+  sign: 'Sign',
+  share: 'Share',
+  sharePdf: 'Share as PDF',
+  shareOriginal: 'Share the original file',
+  rotate: 'Rotate',
+  markRead: 'Mark as read',
+  markUnread: 'Mark as unread',
+  deleted: 'Fax deleted',
+  note: {
+    title: 'Note',
+    add: 'Add a note',
+    edit: 'Edit note',
+    placeholder: 'What is this fax about? Only you see this.',
+  },
+  incomplete: 'The call broke off, so pages may be missing. Ask the sender to send it again.',
+  unreadable: {
+    title: 'This fax can’t be shown',
+    message: 'It arrived damaged. Ask the sender to send it again, or try the file in another app.',
+  },
+  notFound: { title: 'This fax isn’t here', message: 'It was deleted, or the link is wrong.' },
+};

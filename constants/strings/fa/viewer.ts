@@ -1,3 +1,31 @@
 import type { viewer as english } from '../en/viewer';
 
-export const viewer: typeof english = {};
+export const viewer: typeof english = {
+  title: 'فکس',
+  zoomArea: 'صفحه، با امکان بزرگ‌نمایی',
+  pagePosition: 'صفحهٔ {{number, number}} از {{total, number}}',
+  goToPage: 'رفتن به صفحهٔ {{number, number}}',
+  reply: 'پاسخ',
+  forward: 'بازفرست',
+  sign: 'امضا',
+  share: 'هم‌رسانی',
+  sharePdf: 'هم‌رسانی به‌صورت PDF',
+  shareOriginal: 'هم‌رسانی فایل اصلی',
+  rotate: 'چرخاندن',
+  markRead: 'علامت‌گذاری به‌عنوان خوانده‌شده',
+  markUnread: 'علامت‌گذاری به‌عنوان خوانده‌نشده',
+  deleted: 'فکس حذف شد',
+  note: {
+    title: 'یادداشت',
+    add: 'افزودن یادداشت',
+    edit: 'ویرایش یادداشت',
+    placeholder: 'این فکس دربارهٔ چیست؟ یادداشت را فقط شما می‌بینید.',
+  },
+  incomplete: 'تماس قطع شد و شاید چند صفحه نرسیده باشد. از فرستنده بخواهید دوباره بفرستد.',
+  unreadable: {
+    title: 'این فکس نمایش داده نمی‌شود',
+    message:
+      'فکس آسیب‌دیده رسیده است. از فرستنده بخواهید دوباره بفرستد، یا فایل را در برنامهٔ دیگری باز کنید.',
+  },
+  notFound: { title: 'این فکس اینجا نیست', message: 'یا حذف شده، یا پیوند نادرست است.' },
+};

@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useLocale } from '@/contexts/locale-context';
+import { useSession } from '@/contexts/session-context';
+import type { Fax } from '@/domain/models/fax';
+import { shareApiFile, shareFaxPdf } from '@/services/sharing/share-fax';
+import { getErrorMessage } from '@/utils/error-message';
+
+import { showToast } from './use-toast-store';
+
+interface Sharing {
+  sharePdf(fax: Fax): void;
+  /** Always downloads the file. `fileName` must match `[\w.-]+` and end in `.pdf` or `.tif`. */
+  shareApiFile(apiPath: string, fileName: string): void;
+  isSharing: boolean;
+}
+
+/** Opens the share panel on a phone, and downloads in a browser. A failure is shown as a toast. */
+export function useSharing(): Sharing {
+  const session = useSession();
+  const { t } = useLocale();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (share: () => Promise<void>) => share(),
+    onError: (error) => showToast({ message: getErrorMessage(t, error) }),
+  });
+  return {
+    sharePdf: (fax) => mutate(() => shareFaxPdf(session, fax)),
+    shareApiFile: (apiPath, fileName) => mutate(() => shareApiFile(session, apiPath, fileName)),
+    isSharing: isPending,
+  };
+}
