@@ -123,6 +123,14 @@ describe('lists', () => {
       problems: [{ text: numbers[20], reason: 'too_many', suggestions: [] }],
     });
   });
+
+  test('reports everything past 100 items as one problem', () => {
+    const numbers = Array.from({ length: 500 }, (_, index) => `+982188776${100 + index}`);
+    expect(parseRecipients(numbers.join('\n'), 'IR').problems.at(-1)).toMatchObject({
+      text: numbers.slice(100).join(', '),
+      reason: 'too_many',
+    });
+  });
 });
 
 describe('properties', () => {

@@ -1,6 +1,7 @@
 import { type CountryCode, isSupportedCountry } from 'libphonenumber-js/max';
 
 import { MAX_RECIPIENT_COUNT } from './limits';
+import { parseValidNumber } from './numbers/fax-number';
 import { normalizeNumberText } from './numbers/number-text';
 import { type Rejection, parseRecipient } from './numbers/parse-recipient';
 
@@ -28,6 +29,8 @@ const WORD_SEPARATOR = / (?:and|or|&|-|و|یا) |[ /]+/i;
 const MAX_WORDS_PER_NUMBER = 7;
 /** Holds MAX_RECIPIENT_COUNT numbers that are separated by spaces only. */
 const MAX_ITEM_LENGTH = 600;
+/** Further items are reported as one problem, without being parsed. */
+const MAX_ITEM_COUNT = 100;
 
 /** Returns the longest run of leading words that is a complete number. */
 function parseLeadingNumber(
@@ -38,8 +41,8 @@ function parseLeadingNumber(
   const maxWordCount = /^\(?[+0]/.test(words[0]) ? MAX_WORDS_PER_NUMBER : 1;
   for (let wordCount = Math.min(maxWordCount, words.length); wordCount > 0; wordCount--) {
     const text = words.slice(0, wordCount).join(' ');
-    // A label between numbers may say that one of them is a telephone.
-    if (/[^\d ()+.-]/.test(text)) continue;
+    // This also excludes labels, which may say that one of the numbers is a telephone.
+    if (!parseValidNumber(text, country)) continue;
     const result = parseRecipient(text, country);
     if ('number' in result) return { number: result.number, wordCount };
   }
@@ -73,16 +76,21 @@ function parseListItem(item: string, country?: CountryCode): string[] | Rejectio
 export function parseRecipients(text: string, country: string): ParsedRecipients {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
   const items = (normalizeNumberText(text).match(LIST_ITEM) ?? []).map((item) => item.trim());
+  const distinctItems = [...new Set(items.filter(Boolean))];
   const numbers = new Set<string>();
   const problems: RecipientProblem[] = [];
 
-  for (const item of new Set(items.filter(Boolean))) {
+  for (const item of distinctItems.slice(0, MAX_ITEM_COUNT)) {
     const result = parseListItem(item, defaultCountry);
     if (Array.isArray(result)) result.forEach((number) => numbers.add(number));
     else problems.push({ text: item, ...result });
   }
   for (const number of [...numbers].slice(MAX_RECIPIENT_COUNT)) {
     problems.push({ text: number, reason: 'too_many', suggestions: [] });
+  }
+  if (distinctItems.length > MAX_ITEM_COUNT) {
+    const unparsedText = distinctItems.slice(MAX_ITEM_COUNT).join(', ');
+    problems.push({ text: unparsedText, reason: 'too_many', suggestions: [] });
   }
   return { numbers: [...numbers].slice(0, MAX_RECIPIENT_COUNT), problems };
 }

@@ -8,7 +8,7 @@ import {
 } from '../models/entry';
 import { matchesSearchToken, parseSearchToken } from './search-tokens';
 
-const STATUSES_BY_DIRECTION: Record<Entry['direction'], EntryStatus[]> = {
+export const STATUSES_BY_DIRECTION: Record<Entry['direction'], EntryStatus[]> = {
   sent: deliveryStatusSchema.options,
   received: receivedStatusSchema.options,
 };

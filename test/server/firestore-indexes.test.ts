@@ -1,6 +1,7 @@
 // Production refuses a query that has no index, and the emulator does not.
 import { readFileSync, readdirSync } from 'node:fs';
 
+import type { ArchiveFilters } from '@/domain/models/entry';
 import indexConfig from '@/firestore.indexes.json';
 import { UNUSED_PAGE_LIFETIME_MS } from '@/functions/src/documents/records';
 import { createEndpointRequests, sendEndpointRequest } from '@/test/support/endpoint-requests';
@@ -82,11 +83,26 @@ function listQueryCallSites() {
     );
 }
 
+function listFilterCombinations() {
+  const allFilters: Required<ArchiveFilters> = {
+    direction: 'sent',
+    statuses: ['failed', 'queued'],
+    fromTime: 1,
+    toTime: 2,
+    search: '021',
+  };
+  return Object.entries(allFilters).reduce<ArchiveFilters[]>(
+    (subsets, [name, value]) => subsets.flatMap((subset) => [subset, { ...subset, [name]: value }]),
+    [{}],
+  );
+}
+
 /** Extend this when the coverage test below names a query that it does not reach. */
 async function runEveryQuery() {
   const server = await startTestServer();
   try {
     const user = await createPopulatedAccount(server);
+    for (const filters of listFilterCombinations()) await user.call('listFaxes', { filters });
     for (const request of createEndpointRequests(user.ids).slice(0, -1)) {
       await sendEndpointRequest(server.apiUrl, user.idToken, request);
     }

@@ -63,6 +63,11 @@ describe('a received fax', () => {
     });
   });
 
+  test('is never dated in the future', async () => {
+    const { entry } = await receiveFax(server, user, { receivedAt: server.clock.now() + DAY_MS });
+    expect(entry.createdAt).toBe(server.clock.now());
+  });
+
   test('keeps its original byte for byte', async () => {
     const { originalUrl } = await receiveFax(server, user);
     expect(RECEIVED_TIFF.equals(await user.getFile(originalUrl))).toBe(true);

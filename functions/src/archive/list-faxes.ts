@@ -1,10 +1,17 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 
 import type { CallResponse, ParsedRequest } from '@/domain/api/calls';
 import { ApiError } from '@/domain/api/errors';
-import { type NormalizedFilters, normalizeFilters } from '@/domain/archive/filters';
+import {
+  type NormalizedFilters,
+  STATUSES_BY_DIRECTION,
+  normalizeFilters,
+} from '@/domain/archive/filters';
 import { decodeCursor, encodeCursor } from '@/domain/archive/paging';
 import { ARCHIVE_PAGE_SIZE } from '@/domain/limits';
+import { type EntryStatus, entryStatusSchema } from '@/domain/models/entry';
 
 import type { ServerContext } from '../platform/server-context';
 import {
@@ -17,14 +24,22 @@ import {
 /** Firestore rejects an empty `in` list, as in `direction: 'sent', statuses: ['received']`. */
 const UNMATCHED_STATUSES = ['none'];
 
-/** Always filters on status, so that two composite indexes serve every combination. */
+/** Firestore runs one index scan for each value of an `in` filter, so it is the last resort. */
+function applyStatusFilter(query: Query<EntryRecord>, statuses: EntryStatus[]): Query<EntryRecord> {
+  if (isDeepStrictEqual(statuses, entryStatusSchema.options)) return query;
+  const [direction] =
+    Object.entries(STATUSES_BY_DIRECTION).find(([, directionStatuses]) =>
+      isDeepStrictEqual(statuses, directionStatuses),
+    ) ?? [];
+  if (direction) return query.where('direction', '==', direction);
+  return query.where('status', 'in', statuses.length > 0 ? statuses : UNMATCHED_STATUSES);
+}
+
 function applyFilters(
   entries: Query<EntryRecord>,
   { statuses, fromTime, toTime, searchToken }: NormalizedFilters,
 ): Query<EntryRecord> {
-  let query = entries
-    .where('deleted', '==', false)
-    .where('status', 'in', statuses.length > 0 ? statuses : UNMATCHED_STATUSES);
+  let query = applyStatusFilter(entries.where('deleted', '==', false), statuses);
   if (searchToken !== null) query = query.where('searchTokens', 'array-contains', searchToken);
   if (fromTime !== null) query = query.where('createdAt', '>=', fromTime);
   if (toTime !== null) query = query.where('createdAt', '<', toTime);

@@ -70,7 +70,8 @@ async function storeIncomingFax(
       id: faxId,
       accountId,
       fromNumber: normalizeCallerId(call.callerId, call.toNumber),
-      receivedAt: call.receivedAt,
+      // A carrier whose clock is ahead must not pin a fax to the top of the archive.
+      receivedAt: Math.min(Math.round(call.receivedAt), context.clock.now()),
       document: prepared?.document ?? null,
       isComplete: call.isComplete && !imported?.isTruncated,
     });
