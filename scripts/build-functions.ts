@@ -6,7 +6,8 @@ import { build } from 'esbuild';
 
 import functionsManifest from '@/functions/package.json';
 
-const ROOT_DIRECTORY = join(__dirname, '..');
+import { ROOT_DIRECTORY } from './root-directory';
+
 const LOCKFILE_NAME = 'package-lock.json';
 
 interface Lockfile {
@@ -26,7 +27,7 @@ async function readPinnedDependencies(): Promise<Record<string, string>> {
   );
 }
 
-/** Writes the directory that `firebase deploy` uploads. Fonts and WebAssembly come with its packages. */
+/** Writes the directory that `firebase deploy` uploads. Its packages hold the fonts and WebAssembly. */
 export async function buildFunctions(outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: ROOT_DIRECTORY,

@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
+import { createCarrier } from '@/carriers/create-carrier';
 import type { ServerContext } from '@/functions/src/platform/server-context';
 import { readServerSettings } from '@/functions/src/platform/settings';
 
@@ -25,7 +26,9 @@ export function createDevContext(renderer: ServerContext['renderer']): ServerCon
     auth: getAuth(firebaseApp),
     fileStore: createDiskFileStore(join(dataDirectory, 'files')),
     wakeUpQueue: createRemoteWakeUpQueue(standInsUrl),
-    carrier: createRemoteFakeCarrier(standInsUrl, clock),
+    carrier: process.env.FAX_CARRIER
+      ? createCarrier(process.env)
+      : createRemoteFakeCarrier(standInsUrl, clock),
     renderer,
     clock,
     logger,

@@ -1,6 +1,7 @@
 /**
  * What Asterisk 22.12.0 with spandsp 0.0.6 wrote while it sent the contract document to the
- * numbers of far-end.conf. These are also the fixtures of journal format 1.
+ * numbers of far-end.conf, with every call moved to one start time. These are
+ * also the fixtures of journal format 1.
  */
 export interface CallStep {
   /** Appended to the outbound journal. */

@@ -45,7 +45,10 @@ const asteriskDoubleTarget: ContractTarget = {
 const asteriskGatewayTarget: ContractTarget = {
   name: 'the Asterisk client on a real gateway',
   callbackPort: 15090,
-  start: async () => ({ carrier: createCarrier(process.env), advanceCalls: () => sleep(STEP_MS) }),
+  start: async () => ({
+    carrier: createCarrier({ ...process.env, FAX_CARRIER: 'asterisk' }),
+    advanceCalls: () => sleep(STEP_MS),
+  }),
 };
 
 export const CONTRACT_TARGETS = [
