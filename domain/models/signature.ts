@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { epochMsSchema, idSchema } from './primitives';
 
 export const MAX_SIGNATURE_COUNT = 20;
-const MAX_PATH_LENGTH = 60_000;
+export const MAX_PATH_LENGTH = 60_000;
 const MAX_DRAWING_SIZE = 4096;
 
 /** Pen strokes as SVG path data, inside a view box of `width` x `height`. */

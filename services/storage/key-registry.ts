@@ -10,6 +10,7 @@ export type AccountKey =
   | 'preferences'
   | 'push-token'
   | 'signatures'
+  | 'pending-signatures'
   | 'recent-recipients'
   | `notifications/${string}`
   | `drafts/${string}`

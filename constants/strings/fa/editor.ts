@@ -1,3 +1,51 @@
 import type { editor as english } from '../en/editor';
 
-export const editor: typeof english = {};
+export const editor: typeof english = {
+  title: 'تکمیل و امضا',
+  page: 'صفحه‌ای که تکمیل می‌کنید',
+  redo: 'انجام دوباره',
+  zoomIn: 'بزرگ‌نمایی',
+  zoomOut: 'کوچک‌نمایی',
+  tools: { text: 'متن', date: 'تاریخ', tick: 'تیک', signature: 'امضا' },
+  hint: 'متن یا امضا اضافه کنید و آن را سر جایش بکشید.',
+  selectionHint: 'برای جابه‌جایی یا تغییر اندازه، یک مورد را انتخاب کنید.',
+  addText: 'افزودن متن',
+  editText: 'ویرایش متن',
+  textItem: 'متن روی صفحه: {{text}}',
+  signatureItem: 'امضای روی صفحه',
+  size: 'اندازه',
+  points: '{{size, number}} پوینت',
+  millimetres: '{{size, number}} میلی‌متر',
+  resize: 'تغییر اندازه',
+  move: { left: 'بردن به چپ', right: 'بردن به راست', up: 'بردن به بالا', down: 'بردن به پایین' },
+  tooManyItems: 'در هر صفحه حداکثر {{limit, number}} مورد جا می‌گیرد.',
+  textOverflow: 'این متن از صفحه بیرون می‌زند. آن را کوچک‌تر یا کوتاه‌تر کنید.',
+  saveFailed: 'ذخیره نشد. فضای خالی دستگاه را بررسی کنید و دوباره تلاش کنید.',
+  discard: {
+    title: 'تغییرات کنار گذاشته شود؟',
+    message: 'تغییرات این صفحه هنوز ذخیره نشده است.',
+    confirm: 'کنار گذاشتن',
+    cancel: 'ادامهٔ ویرایش',
+  },
+  missingPage: {
+    title: 'این صفحه در پیش‌نویس شما نیست',
+    message: 'شاید حذف یا پیش‌تر ارسال شده باشد.',
+    action: 'بازگشت به فکس',
+  },
+  offlinePage:
+    'پس از اتصال به اینترنت می‌توانید این صفحه را تکمیل کنید. صفحه در پیش‌نویس محفوظ است.',
+  signatures: {
+    name: 'امضای {{number, number}}',
+    add: 'امضای جدید',
+    addDetail: 'یک بار بکشید و روی هر فکسی بگذارید',
+    canvas: 'محل کشیدن امضا',
+    signHere: 'بالای خط امضا کنید',
+    save: 'ذخیرهٔ امضا',
+    place: 'گذاشتن روی صفحه',
+    reusable: 'ذخیره برای دفعهٔ بعد',
+    reusableDetail: 'در حساب شما می‌ماند',
+    offline: 'امضاهای ذخیره‌شده پس از اتصال به اینترنت نمایش داده می‌شوند.',
+    deleteTitle: 'این امضا حذف شود؟',
+    deleteMessage: 'فکس‌هایی که پیش‌تر با آن امضا کرده‌اید تغییری نمی‌کنند.',
+  },
+};
