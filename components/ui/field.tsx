@@ -6,6 +6,7 @@ import { createThemedStyles, useColors } from '@/contexts/color-scheme-context';
 import { useLocale } from '@/contexts/locale-context';
 import { useTextStyle } from '@/hooks/use-text-style';
 
+import { DirectionView } from './direction-view';
 import { FieldError } from './field-error';
 import { Text } from './text';
 
@@ -17,6 +18,10 @@ export interface FieldProps extends TextInputProps {
   /** Controls inside the outline, before and after the text. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Content inside the outline, above the text. */
+  header?: ReactNode;
+  /** For a phone number, which Persian does not mirror. */
+  isLeftToRight?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -26,6 +31,8 @@ export function Field({
   error,
   leading,
   trailing,
+  header,
+  isLeftToRight,
   style,
   onFocus,
   onBlur,
@@ -33,7 +40,8 @@ export function Field({
 }: FieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { direction } = useLocale();
+  const locale = useLocale();
+  const direction = isLeftToRight ? 'ltr' : locale.direction;
   const { fontFamily, fontSize, lineHeight } = useTextStyle('input');
   const [isFocused, setIsFocused] = useState(false);
   // Typed text aligns by its own script; the placeholder follows the app's language.
@@ -47,31 +55,34 @@ export function Field({
         </Text>
       )}
       <View style={[styles.outline, isFocused && styles.focused, !!error && styles.invalid]}>
-        {leading}
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          placeholderTextColor={colors.secondInk}
-          cursorColor={colors.moss}
-          {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            { fontFamily, fontSize },
-            !!leading && styles.inputAfterLeading,
-            isEmptyAndRtl && styles.rightAligned,
-            inputProps.multiline && [styles.multiline, { lineHeight }],
-            style,
-          ]}
-        />
-        {trailing}
+        {header}
+        <DirectionView direction={direction} style={styles.inputLine}>
+          {leading}
+          <TextInput
+            aria-label={label}
+            aria-invalid={!!error}
+            placeholderTextColor={colors.secondInk}
+            cursorColor={colors.moss}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              { fontFamily, fontSize },
+              !!leading && styles.inputAfterLeading,
+              isEmptyAndRtl && styles.rightAligned,
+              inputProps.multiline && [styles.multiline, { lineHeight }],
+              style,
+            ]}
+          />
+          {trailing}
+        </DirectionView>
       </View>
       {!!error && <FieldError message={error} />}
     </View>
@@ -81,10 +92,12 @@ export function Field({
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     container: { gap: SPACE.xs },
-    outline: {
+    inputLine: {
       flexDirection: 'row',
       alignItems: 'center',
-      minHeight: LARGE_CONTROL_HEIGHT,
+      minHeight: LARGE_CONTROL_HEIGHT - 2 * OUTLINE_WIDTH,
+    },
+    outline: {
       borderRadius: RADIUS.card,
       borderWidth: OUTLINE_WIDTH,
       borderColor: colors.outline,

@@ -19,6 +19,8 @@ interface ScreenProps extends PropsWithChildren, HeaderProps {
   banner?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** A pane that takes the width beside the content and footer. For wide layouts only. */
+  aside?: ReactNode;
   scrollViewRef?: Ref<ScrollView>;
 }
 
@@ -27,6 +29,7 @@ export function Screen({
   layout = 'scroll',
   banner,
   footer,
+  aside,
   scrollViewRef,
   children,
   ...headerProps
@@ -42,22 +45,27 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Header {...headerProps} />
         {banner}
-        {layout === 'scroll' ? (
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {!!footer && (
-          <View style={styles.footerBar}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
+        <View style={styles.panes}>
+          <View style={aside ? styles.narrowPane : styles.fill}>
+            {layout === 'scroll' ? (
+              <ScrollView
+                ref={scrollViewRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.column, styles.content]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {!!footer && (
+              <View style={styles.footerBar}>
+                <View style={[styles.column, styles.footer]}>{footer}</View>
+              </View>
+            )}
           </View>
-        )}
+          {!!aside && <View style={styles.fill}>{aside}</View>}
+        </View>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -67,6 +75,8 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.paper },
     fill: { flex: 1 },
+    panes: { flex: 1, flexDirection: 'row' },
+    narrowPane: { width: 460, borderEndWidth: 1, borderEndColor: colors.divider },
     column: {
       width: '100%',
       maxWidth: MAX_CONTENT_WIDTH,
