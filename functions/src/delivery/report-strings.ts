@@ -73,7 +73,7 @@ const PERSIAN: ReportStrings = {
     queued: 'در صف',
     sending: 'در حال ارسال',
     awaiting_start: 'در انتظار استارت',
-    retry_waiting: 'در انتظار تلاش دوباره',
+    retry_waiting: 'در انتظار تلاش بعدی',
     delivered: 'تحویل شد',
     failed: 'ناموفق',
     cancelled: 'لغو شد',
