@@ -14,7 +14,7 @@ export default function NotFoundRoute(): ReactNode {
         icon="explore-off"
         title={t('common.notFound.heading')}
         message={t('common.notFound.message')}
-        action={{ label: t('common.notFound.action'), onPress: () => router.replace('/') }}
+        action={{ label: t('common.goToInbox'), onPress: () => router.replace('/') }}
       />
     </Screen>
   );

@@ -10,10 +10,13 @@ import { registerHoopoeApp } from '@/components/shell/hoopoe-app';
 import { authPersistence } from '@/services/auth/auth-persistence';
 
 import { PROJECT_ID, getFunctionUrl, getServicePort, getServiceUrl } from './addresses';
+import { fileCrashReporter } from './client/file-crash-reporter';
+import { createPollingPushChannel } from './client/polling-push-channel';
 
 const appAddress = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
 const { hostname, port } = new URL(`http://${appAddress}`);
 const basePort = Number(port);
+const apiUrl = getFunctionUrl(basePort, 'api', hostname);
 const standInsUrl = getServiceUrl(basePort, 'standIns', hostname);
 
 const firebaseApp = initializeApp({ apiKey: 'emulator', projectId: PROJECT_ID });
@@ -28,7 +31,9 @@ registerHoopoeApp(
       const host = `${hostname}:${getServicePort(basePort, 'firestore')}`;
       return initializeFirestore(firebaseApp, { host, ssl: false });
     },
-    apiUrl: getFunctionUrl(basePort, 'api', hostname),
+    apiUrl,
+    pushChannel: createPollingPushChannel(apiUrl, auth),
+    crashReporter: fileCrashReporter,
     googleSignIn: {
       clientId: 'hoopoe-dev',
       discovery: {

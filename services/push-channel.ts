@@ -1,5 +1,7 @@
+import type { FaxEvent } from '@/domain/fax-events';
+
 export interface PushMessage {
-  event: 'received' | 'delivered' | 'failed';
+  event: FaxEvent;
   accountId: string;
   faxId: string;
 }

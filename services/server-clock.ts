@@ -9,6 +9,12 @@ export function getServerTime(): number {
   return Date.now() + offsetMs;
 }
 
+/** Returns a getter for this moment's server time, which follows corrections that arrive later. */
+export function markServerTime(): () => number {
+  const deviceTime = Date.now();
+  return () => deviceTime + offsetMs;
+}
+
 export function recordServerTime(serverTime: number): void {
   if (Math.abs(serverTime - getServerTime()) < MIN_CORRECTION_MS) return;
   offsetMs = serverTime - Date.now();

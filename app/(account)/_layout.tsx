@@ -3,11 +3,14 @@ import type { ReactNode } from 'react';
 import { Stack } from 'expo-router';
 
 import { DraftProvider } from '@/components/compose/draft-provider';
+import { NotificationHost } from '@/components/notifications/notification-host';
 import { AccountGate } from '@/components/shell/account-gate';
 import { SignInRedirect } from '@/components/shell/sign-in-redirect';
 import { ArchiveProvider } from '@/contexts/archive-context';
 import { SessionProvider } from '@/contexts/session-context';
 import { useAuthStore } from '@/hooks/use-auth-store';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';
 
 /** A screen opened by a link or a reload has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -24,6 +27,7 @@ export default function AccountLayout(): ReactNode {
         <ArchiveProvider>
           <DraftProvider>
             <Stack screenOptions={{ headerShown: false }} />
+            <NotificationHost />
           </DraftProvider>
         </ArchiveProvider>
       </AccountGate>

@@ -11,6 +11,7 @@ import { ColorSchemeContext } from '@/contexts/color-scheme-context';
 import { LOCALES, LanguageContext } from '@/contexts/locale-context';
 import { type Language, languageSchema } from '@/domain/models/primitives';
 import { useAppearanceStore } from '@/hooks/use-appearance-store';
+import { i18n } from '@/utils/i18n';
 
 function useDeviceLanguage(): Language {
   const supportedLanguages = useLocales().flatMap(
@@ -28,6 +29,9 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const colorScheme = choices.colorScheme === 'system' ? deviceColorScheme : choices.colorScheme;
   const { direction } = LOCALES[language];
   const { paper } = PALETTES[colorScheme];
+
+  // Code outside React, such as a PushChannel, translates with `i18n.t`.
+  useEffect(() => void i18n.changeLanguage(language), [language]);
 
   // System-drawn parts, such as keyboards, pickers and scroll bars, follow the choice too.
   useEffect(() => {

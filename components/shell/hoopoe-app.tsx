@@ -8,6 +8,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { ServicesContext } from '@/contexts/services-context';
 import type { AppServices } from '@/services/app-services';
 import { startConnectivityMonitor } from '@/services/connectivity';
+import { reportUncaughtErrors } from '@/services/uncaught-errors';
 
 type RouteContext = Parameters<typeof ExpoRoot>[0]['context'];
 
@@ -18,6 +19,7 @@ export function registerHoopoeApp(services: AppServices, routeContext: RouteCont
 
   void SplashScreen.preventAutoHideAsync();
   startConnectivityMonitor(services.apiUrl);
+  if (services.crashReporter) reportUncaughtErrors(services.crashReporter);
   registerRootComponent(function HoopoeApp(): ReactNode {
     return (
       <ServicesContext value={services}>

@@ -7,6 +7,7 @@ import { HoopoeMark } from '@/components/sign-in/hoopoe-mark';
 import { SPACE } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/color-scheme-context';
 import { useLocale } from '@/contexts/locale-context';
+import { useUnreadEntries } from '@/hooks/use-entries';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 
 import { TabButton } from './tab-button';
@@ -20,15 +21,18 @@ export const TABS = [
 
 const RAIL_WIDTH = 96;
 
-interface TabBarProps extends BottomTabBarProps {
-  badgeCounts: Partial<Record<(typeof TABS)[number]['id'], number>>;
-}
-
 /** A bottom bar on phones, and a side rail on wide screens. */
-export function TabBar({ state, navigation, insets, badgeCounts }: TabBarProps): ReactNode {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
   const isRail = useIsWideLayout();
+  const { receivedFaxes, failedJobs } = useUnreadEntries();
+  const badgeCounts = {
+    inbox: receivedFaxes.length,
+    sent: failedJobs.length,
+    archive: 0,
+    settings: 0,
+  };
 
   function selectTab(routeName: string): void {
     const route = state.routes.find(({ name }) => name === routeName);
@@ -50,7 +54,7 @@ export function TabBar({ state, navigation, insets, badgeCounts }: TabBarProps):
             key={id}
             label={t(`common.tabs.${id}`)}
             icon={icon}
-            badgeCount={badgeCounts[id] ?? 0}
+            badgeCount={badgeCounts[id]}
             isSelected={state.routes[state.index].name === routeName}
             onPress={() => selectTab(routeName)}
             style={!isRail && styles.barTab}

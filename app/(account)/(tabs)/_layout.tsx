@@ -13,7 +13,7 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       // A browser's back button retraces every step; Android's returns to the first tab.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      tabBar={(props) => <TabBar {...props} badgeCounts={{}} />}
+      tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >

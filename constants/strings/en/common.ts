@@ -49,11 +49,15 @@ export const common = {
     share: 'Share',
     unavailable: 'No fax number is free right now. You can still send faxes.',
   },
+  goToInbox: 'Go to Inbox',
   loadFailed: 'This didn’t load',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your faxes and your draft are safe.',
+  },
   notFound: {
     title: 'Page not found',
     heading: 'Nothing at this address',
     message: 'The link may be old or mistyped.',
-    action: 'Go to Inbox',
   },
 };

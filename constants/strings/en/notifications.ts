@@ -1,1 +1,9 @@
-export const notifications = {};
+export const notifications = {
+  received: 'You have a new fax',
+  delivered: 'Your fax arrived',
+  failed: 'Your fax didn’t go through',
+  unseenFailures_one: '{{count, number}} fax didn’t go through',
+  unseenFailures_other: '{{count, number}} faxes didn’t go through',
+  unseenFailuresDetail: 'Open to see why.',
+  dismiss: 'Dismiss',
+};

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { useLocalSearchParams } from 'expo-router';
+
+import { JobDetailScreen } from '@/components/job/job-detail-screen';
+
+export default function JobRoute(): ReactNode {
+  const { faxId } = useLocalSearchParams<{ faxId: string }>();
+  return <JobDetailScreen key={faxId} faxId={faxId} />;
+}
