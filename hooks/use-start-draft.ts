@@ -9,15 +9,17 @@ import {
   createReplyDraft,
 } from '@/domain/draft/draft-from-fax';
 import type { Fax, SentFax } from '@/domain/models/fax';
+import type { Rotation } from '@/domain/models/primitives';
 
 import { requestConfirmation } from './use-dialog-store';
 
 /** Each opens Compose with a new draft, after asking whether to replace an unsent one. */
 export interface DraftStarters {
   startReply(fax: Fax): Promise<void>;
-  startForward(fax: Fax): Promise<void>;
+  /** `rotation` turns every page, for a fax that came upside down. */
+  startForward(fax: Fax, rotation?: Rotation): Promise<void>;
   /** A reply that holds the fax's pages, with the Page Editor open on `pageIndex`. */
-  startSign(fax: Fax, pageIndex: number): Promise<void>;
+  startSign(fax: Fax, pageIndex: number, rotation?: Rotation): Promise<void>;
   startJobEdit(fax: SentFax): Promise<void>;
 }
 
@@ -32,7 +34,7 @@ export function useStartDraft(): DraftStarters {
         title: t('compose.replace.title'),
         message: t('compose.replace.message'),
         confirmLabel: t('compose.replace.confirm'),
-        cancelLabel: t('compose.keepDraft'),
+        cancelLabel: t('compose.discard.cancel'),
         isDestructive: true,
       });
       if (!isConfirmed) return null;
@@ -46,11 +48,13 @@ export function useStartDraft(): DraftStarters {
     async startReply(fax) {
       await startDraft((id) => createReplyDraft(id, fax, []));
     },
-    async startForward(fax) {
-      await startDraft((id) => createForwardDraft(id, fax.document?.pages ?? []));
+    async startForward(fax, rotation) {
+      await startDraft((id) => createForwardDraft(id, fax.document?.pages ?? [], rotation));
     },
-    async startSign(fax, pageIndex) {
-      const draft = await startDraft((id) => createReplyDraft(id, fax, fax.document?.pages ?? []));
+    async startSign(fax, pageIndex, rotation) {
+      const draft = await startDraft((id) =>
+        createReplyDraft(id, fax, fax.document?.pages ?? [], rotation),
+      );
       const pageId = draft?.pages[pageIndex]?.id;
       if (pageId) router.push({ pathname: '/compose/edit', params: { pageId } });
     },

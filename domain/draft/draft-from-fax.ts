@@ -1,22 +1,24 @@
 import type { Page } from '../models/document';
 import type { Fax, SentFax } from '../models/fax';
+import type { Rotation } from '../models/primitives';
 import { parseRecipients } from '../recipients';
 import { type Draft, createDraft } from './draft';
 import { addCarriedPage } from './page-changes';
 
-export function createForwardDraft(id: string, pages: Page[]): Draft {
-  return pages.reduce(
+export function createForwardDraft(id: string, pages: Page[], rotation: Rotation = 0): Draft {
+  const unrotatedDraft = pages.reduce(
     (draft, page, index) => addCarriedPage(draft, `${id}-${index}`, page),
     createDraft(id),
   );
+  return { ...unrotatedDraft, pages: unrotatedDraft.pages.map((page) => ({ ...page, rotation })) };
 }
 
 /** A sender's number that cannot take a fax is left as text, where the field shows the reason. */
-export function createReplyDraft(id: string, fax: Fax, pages: Page[]): Draft {
+export function createReplyDraft(id: string, fax: Fax, pages: Page[], rotation?: Rotation): Draft {
   // No country is given: a caller ID in national form would be a guessed destination.
   const { numbers, problems } = parseRecipients(fax.entry.numbers.join('\n'), '');
   return {
-    ...createForwardDraft(id, pages),
+    ...createForwardDraft(id, pages, rotation),
     recipients: numbers,
     recipientText: problems.map(({ text }) => text).join(', '),
     replyToId: fax.direction === 'received' ? fax.entry.id : null,

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 import { errorResponseSchema } from '../api/errors';
-import { sendOptionsSchema } from '../models/account';
+import { type SendDefaults, sendOptionsSchema } from '../models/account';
 import { annotationSchema, pageSchema } from '../models/document';
 import { photoAdjustmentSchema } from '../models/page-source';
-import { countSchema, idSchema, rotationSchema } from '../models/primitives';
+import { type Language, countSchema, idSchema, rotationSchema } from '../models/primitives';
 import { signatureDrawingSchema } from '../models/signature';
 
 /** `id` is both the file's name on the device and its upload id. */
@@ -60,11 +60,35 @@ const draftPageSchema = z.object({
 });
 export type DraftPage = z.infer<typeof draftPageSchema>;
 
-const refusalSchema = errorResponseSchema.shape.error
-  .omit({ message: true })
-  .extend({ id: idSchema, fileName: z.string() });
+export const refusalReasonSchema = z.enum([
+  'file_empty',
+  'file_unsupported',
+  'file_damaged',
+  'file_password_protected',
+  'too_many_pages',
+  'too_many_bytes',
+  'too_many_pixels',
+  'render_timeout',
+  /** The file could not be read, or the device is full. The others are API error codes. */
+  'copy_failed',
+]);
+
+const refusalSchema = z.object({
+  id: idSchema,
+  fileName: z.string(),
+  reason: refusalReasonSchema,
+  details: errorResponseSchema.shape.error.shape.details,
+});
 /** Why a file was not attached. */
 export type Refusal = z.infer<typeof refusalSchema>;
+
+export const conflictSchema = z.enum([
+  'already_submitted',
+  'job_already_started',
+  'job_cancelled',
+  'not_found',
+]);
+export type Conflict = z.infer<typeof conflictSchema>;
 
 export const draftSchema = z.object({
   /** The `faxId` of `submitFax`, so one draft can never become two faxes. */
@@ -80,6 +104,8 @@ export const draftSchema = z.object({
   pages: z.array(draftPageSchema),
   /** The server's pages, by the keys of render-keys.ts. */
   renderedPages: z.record(z.string(), pageSchema),
+  /** When the oldest of `renderedPages` was rendered. */
+  firstRenderedAt: z.number().nullable(),
   refusals: z.array(refusalSchema),
   hasCover: z.boolean(),
   coverText: z.string(),
@@ -91,10 +117,20 @@ export const draftSchema = z.object({
   editedJob: z
     .object({ faxId: idSchema, version: countSchema, scheduledAt: z.number().nullable() })
     .nullable(),
-  /** The JSON of a request that was sent and not answered, so the server may have accepted it. */
-  unconfirmedRequest: z.string().nullable(),
+  /** True from the first send on: the server may have accepted one whose answer was lost. */
+  wasSubmitted: z.boolean(),
+  /** Why this draft became a new fax. It blocks Send until the user has acknowledged it. */
+  conflict: conflictSchema.nullable(),
 });
 export type Draft = z.infer<typeof draftSchema>;
+
+/** A draft, with the settings that complete it. */
+export interface DraftWithSettings {
+  draft: Draft;
+  defaults: SendDefaults;
+  /** The language of the cover page. */
+  language: Language;
+}
 
 export function createDraft(id: string): Draft {
   return {
@@ -105,6 +141,7 @@ export function createDraft(id: string): Draft {
     sources: {},
     pages: [],
     renderedPages: {},
+    firstRenderedAt: null,
     refusals: [],
     hasCover: false,
     coverText: '',
@@ -112,7 +149,8 @@ export function createDraft(id: string): Draft {
     scheduledAt: null,
     replyToId: null,
     editedJob: null,
-    unconfirmedRequest: null,
+    wasSubmitted: false,
+    conflict: null,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Page } from '../models/document';
 import type { Rotation } from '../models/primitives';
 import { type Draft, type DraftPage, type DraftSource, type PageEdit, findPage } from './draft';
+import type { PageRange } from './page-range';
 import { COVER_SOURCE_ID, filterRenderedPages, getBaseKey, getSourceIdOfKey } from './render-keys';
 
 function addRotations(first: Rotation, second: Rotation): Rotation {
@@ -60,6 +61,21 @@ export function replaceSource(draft: Draft, sourceId: string, source: DraftSourc
 export function removeSource(draft: Draft, sourceId: string): Draft {
   const pages = draft.pages.filter((page) => page.sourceId !== sourceId);
   return setPages(draft, pages);
+}
+
+/**
+ * Sets the text that starts on `pageId`, which is appended if it is new. `sourceId` becomes the id
+ * of the changed source. Blank text removes its pages.
+ */
+export function setPageText(draft: Draft, pageId: string, sourceId: string, text: string): Draft {
+  const page = findPage(draft, pageId);
+  if (page && draft.sources[page.sourceId].kind !== 'text') return draft;
+  if (text.trim() === '') return page ? removeSource(draft, page.sourceId) : draft;
+  const source: DraftSource = { kind: 'text', id: sourceId, isCounted: false, text };
+  if (!page) return addSource(draft, source, pageId);
+  // The text's first page may have been removed, and `pageId` must outlast any new page count.
+  const restartedDraft = changePage(draft, pageId, () => ({ ...page, sourcePageIndex: 0 }));
+  return replaceSource(restartedDraft, page.sourceId, source);
 }
 
 /** Lists each page of a newly counted source. A missing page follows the one before it. */
@@ -126,6 +142,10 @@ export function resetPage(draft: Draft, pageId: string): Draft {
 export function removePage(draft: Draft, pageId: string): Draft {
   const pages = draft.pages.filter(({ id }) => id !== pageId);
   return setPages(draft, pages);
+}
+
+export function keepPageRange(draft: Draft, { first, last }: PageRange): Draft {
+  return setPages(draft, draft.pages.slice(first - 1, last));
 }
 
 /** Undoes `removePage(previous, pageId)`, and keeps the changes made since. */

@@ -35,6 +35,17 @@ export function findFinalPage(draft: Draft, page: DraftPage): Page | undefined {
   return draft.renderedPages[getFinalKey(page)];
 }
 
+/** Returns the key of the page's next step, or undefined when the page is ready. */
+export function findPendingKey(draft: Draft, page: DraftPage): string | undefined {
+  if (findFinalPage(draft, page)) return undefined;
+  const keys = [getBaseKey(page), getAnnotatedKey(page), getFinalKey(page)];
+  return keys.find((key) => !(key in draft.renderedPages));
+}
+
+export function clearRenderedPages(draft: Draft): Draft {
+  return { ...draft, renderedPages: {}, firstRenderedAt: null };
+}
+
 export function filterRenderedPages(
   draft: Draft,
   shouldKeep: (key: string, page: Page) => boolean,

@@ -1,28 +1,36 @@
-import { randomUUID } from 'expo-crypto';
-
-import { type Draft, createDraft } from '@/domain/draft/draft';
-import { ignoreError } from '@/utils/ignore-error';
+import type { Draft } from '@/domain/draft/draft';
+import type { SentEntry } from '@/domain/models/entry';
 
 import type { Session } from '../session';
-import { deleteUnusedFiles } from './draft-files';
-import type { DraftStore } from './draft-store';
+import { type AttachmentActions, createAttachmentActions } from './attachments';
+import { type DraftSender, createDraftSender } from './draft-sender';
+import { replaceDraft, saveDraft } from './draft-storage';
+import { type DraftStore, changeDraft, retryRendering } from './draft-store';
 import { type PageActions, createPageActions } from './page-actions';
 
-export interface DraftActions extends PageActions {
+export interface DraftActions extends PageActions, AttachmentActions, DraftSender {
+  changeDraft(change: (draft: Draft) => Draft): void;
+  setFields(fields: Partial<Draft>): void;
   /** Discards the draft and its files, and starts the one that `createNext` makes for a new id. */
   replaceDraft(createNext?: (id: string) => Draft): Draft;
+  retrySaving(): void;
+  retryRendering(): void;
 }
 
-export function createDraftActions(session: Session, store: DraftStore): DraftActions {
-  const { draftFiles } = session;
+/** `onAccepted` is called with each fax that the server accepts. */
+export function createDraftActions(
+  session: Session,
+  store: DraftStore,
+  onAccepted: (entry: SentEntry) => void,
+): DraftActions {
   return {
-    ...createPageActions(store, draftFiles),
-
-    replaceDraft(createNext = createDraft) {
-      const draft = createNext(randomUUID());
-      store.setState({ draft, uploadProgress: {}, renderErrors: {}, sendError: null });
-      deleteUnusedFiles(draftFiles, () => store.getState().draft, Date.now()).catch(ignoreError);
-      return draft;
-    },
+    ...createPageActions(store, session.draftFiles),
+    ...createAttachmentActions(store, session.draftFiles),
+    ...createDraftSender(session, store, onAccepted),
+    changeDraft: (change) => changeDraft(store, change),
+    setFields: (fields) => changeDraft(store, (draft) => ({ ...draft, ...fields })),
+    replaceDraft: (createNext) => replaceDraft(session, store, createNext),
+    retrySaving: () => void saveDraft(session, store),
+    retryRendering: () => retryRendering(store),
   };
 }

@@ -1,4 +1,6 @@
-import { draftSchema } from '@/domain/draft/draft';
+import { randomUUID } from 'expo-crypto';
+
+import { type Draft, createDraft, draftSchema } from '@/domain/draft/draft';
 import { HOUR_MS } from '@/domain/limits';
 import { ignoreError } from '@/utils/ignore-error';
 
@@ -21,28 +23,37 @@ export async function saveDraft({ values }: Session, store: DraftStore): Promise
   }
 }
 
+/** Discards the draft and its files, and starts the one that `createNext` makes for a new id. */
+export function replaceDraft(
+  { draftFiles }: Session,
+  store: DraftStore,
+  createNext: (id: string) => Draft = createDraft,
+): Draft {
+  const draft = createNext(randomUUID());
+  store.setState({ draft, uploadProgress: {}, renderErrors: {}, sendError: null });
+  deleteUnusedFiles(draftFiles, store, 0).catch(ignoreError);
+  return draft;
+}
+
 /** Loads the saved draft, then saves each change. Returns the function that stops it. */
 export function startDraftStorage(session: Session, store: DraftStore): () => void {
-  let isApplyingStoredDraft = false;
-
   async function loadDraft(): Promise<void> {
     const storedDraft = await session.values.readValue(DRAFT_KEY, draftSchema);
-    isApplyingStoredDraft = true;
     store.setState(({ draft }) => ({ draft: storedDraft ?? draft, isLoaded: true }));
-    isApplyingStoredDraft = false;
+    await deleteUnusedFiles(session.draftFiles, store, UNUSED_FILE_LIFETIME_MS);
   }
 
-  function deleteOldFiles(): Promise<void> {
-    // File times come from the device's clock, so the server's is not used here.
-    const modifiedBefore = Date.now() - UNUSED_FILE_LIFETIME_MS;
-    return deleteUnusedFiles(session.draftFiles, () => store.getState().draft, modifiedBefore);
+  async function loadDraftFromOtherTab(): Promise<void> {
+    const draft = await session.values.readValue(DRAFT_KEY, draftSchema);
+    if (draft) store.setState({ draft, draftFromOtherTab: draft, sendError: null });
   }
 
-  const unsubscribeFromStore = store.subscribe((state, previous) => {
-    if (state.draft !== previous.draft && !isApplyingStoredDraft) void saveDraft(session, store);
+  const unsubscribeFromStore = store.subscribe(({ draft, draftFromOtherTab }, previous) => {
+    const isLocalChange = draft !== previous.draft && draft !== draftFromOtherTab;
+    if (previous.isLoaded && isLocalChange) void saveDraft(session, store);
   });
-  const unsubscribeFromTabs = subscribeToOtherTabs(DRAFT_KEY, () => void loadDraft());
-  loadDraft().then(deleteOldFiles).catch(ignoreError);
+  const unsubscribeFromTabs = subscribeToOtherTabs(DRAFT_KEY, () => void loadDraftFromOtherTab());
+  loadDraft().catch(ignoreError);
 
   return () => {
     unsubscribeFromStore();

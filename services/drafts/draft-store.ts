@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { type StoreApi, createStore } from 'zustand';
 
-import { type Draft, createDraft } from '@/domain/draft/draft';
+import { type Draft, type DraftWithSettings, createDraft } from '@/domain/draft/draft';
+import { INITIAL_SEND_DEFAULTS } from '@/domain/models/account';
 
 /** Only `draft` is saved; the rest describes work in this run of the app. */
-export interface DraftState {
-  draft: Draft;
+export interface DraftState extends DraftWithSettings {
+  /** While `draft` is this very object, the browser tab that wrote it does the rendering. */
+  draftFromOtherTab: Draft | null;
   /** False until the saved draft has been read. */
   isLoaded: boolean;
   hasSaveFailed: boolean;
@@ -15,6 +17,8 @@ export interface DraftState {
   renderErrors: Record<string, unknown>;
   isSending: boolean;
   sendError: unknown;
+  /** The id of the last draft that the server accepted. */
+  sentDraftId: string | null;
 }
 
 export type DraftStore = StoreApi<DraftState>;
@@ -22,15 +26,24 @@ export type DraftStore = StoreApi<DraftState>;
 export function createDraftStore(): DraftStore {
   return createStore<DraftState>(() => ({
     draft: createDraft(randomUUID()),
+    defaults: INITIAL_SEND_DEFAULTS,
+    language: 'en',
+    draftFromOtherTab: null,
     isLoaded: false,
     hasSaveFailed: false,
     uploadProgress: {},
     renderErrors: {},
     isSending: false,
     sendError: null,
+    sentDraftId: null,
   }));
 }
 
 export function changeDraft(store: DraftStore, change: (draft: Draft) => Draft): void {
   store.setState(({ draft }) => ({ draft: change(draft) }));
+}
+
+/** Makes the renderer try every failed step again, in this browser tab. */
+export function retryRendering(store: DraftStore): void {
+  store.setState({ renderErrors: {}, draftFromOtherTab: null });
 }

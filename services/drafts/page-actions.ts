@@ -30,11 +30,15 @@ export interface PageActions {
     pageId: string,
     edit: { items: EditItem[]; overlayUri: string } | null,
   ): Promise<void>;
+  /** A new `pageId` appends a text page. Blank text removes the text's pages. */
+  setPageText(pageId: string, text: string): void;
   /** `toIndex` is an index of `draft.pages`, which does not hold the cover. */
   movePage(pageId: string, toIndex: number): void;
   rotatePage(pageId: string): void;
   /** Returns the function that undoes the removal. */
   removePage(pageId: string): () => void;
+  /** Returns the function that undoes the removal. */
+  removeCover(): () => void;
 }
 
 // Adjustments and edits are parsed on entry: one invalid value would make the saved draft unreadable.
@@ -100,6 +104,10 @@ export function createPageActions(store: DraftStore, files: LocalFileStore): Pag
       changeDraft(store, (draft) => pageChanges.setPageEdit(draft, pageId, edit));
     },
 
+    setPageText(pageId, text) {
+      changeDraft(store, (draft) => pageChanges.setPageText(draft, pageId, randomUUID(), text));
+    },
+
     movePage(pageId, toIndex) {
       changeDraft(store, (draft) => pageChanges.movePage(draft, pageId, toIndex));
     },
@@ -112,6 +120,13 @@ export function createPageActions(store: DraftStore, files: LocalFileStore): Pag
       const previous = store.getState().draft;
       changeDraft(store, (draft) => pageChanges.removePage(draft, pageId));
       return () => changeDraft(store, (draft) => pageChanges.restorePage(draft, previous, pageId));
+    },
+
+    removeCover() {
+      const { id } = store.getState().draft;
+      changeDraft(store, (draft) => ({ ...draft, hasCover: false }));
+      return () =>
+        changeDraft(store, (draft) => (draft.id === id ? { ...draft, hasCover: true } : draft));
     },
   };
 }
