@@ -1,5 +1,8 @@
 import { create } from 'zustand';
 
+import { getErrorMessage } from '@/utils/error-message';
+import { i18n } from '@/utils/i18n';
+
 export interface ToastContent {
   message: string;
   action?: { label: string; onPress(): void };
@@ -19,3 +22,7 @@ export const useToastStore = create<ToastStore>((set) => ({
 }));
 
 export const { showToast } = useToastStore.getState();
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorMessage(i18n.t, error) });
+}

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { MINUTE_MS } from '@/domain/limits';
 import type { Clock } from '@/functions/src/platform/server-context';
 import type { WakeUp, WakeUpQueue } from '@/functions/src/platform/wake-up-queue';
@@ -19,6 +21,8 @@ export interface Scheduler extends WakeUpQueue {
 export function createScheduler(basePort: number, clock: Clock, carrier: FakeCarrier): Scheduler {
   const pendingWakeUps = new Set<{ wakeUp: WakeUp; dueAt: number }>();
   const runningJobs = new Set<() => Promise<void>>();
+  // The emulator starts a process for each concurrent request, so wake-ups go one at a time.
+  const runInSequence = pLimit(1);
   let nextSweepAt = 0;
   let timer: NodeJS.Timeout | undefined;
 
@@ -56,7 +60,7 @@ export function createScheduler(basePort: number, clock: Clock, carrier: FakeCar
     for (const pending of pendingWakeUps) {
       if (pending.dueAt > clock.now()) continue;
       pendingWakeUps.delete(pending);
-      startJob(() => invokeFunction('wakeUp', { data: pending.wakeUp }));
+      startJob(() => runInSequence(invokeFunction, 'wakeUp', { data: pending.wakeUp }));
     }
     startJob(postCarrierCallbacks);
     startJob(runSweepIfDue);
