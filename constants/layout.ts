@@ -10,6 +10,13 @@ export const OUTLINE_WIDTH = 1.5;
 /** From this window width, the tab bar becomes a side rail and a list shows its detail. */
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const MAX_CONTENT_WIDTH = 720;
+/** Centres a screen's content between the gutters. */
+export const CONTENT_COLUMN_STYLE = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: SCREEN_GUTTER,
+} as const;
 
 export const PRESS_SCALE = 0.95;
 export const SHORT_ANIMATION_MS = 150;

@@ -2,14 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useLocale } from '@/contexts/locale-context';
 import { useSession } from '@/contexts/session-context';
-import type { Fax } from '@/domain/models/fax';
-import { shareApiFile, shareFaxPdf } from '@/services/sharing/share-fax';
+import type { Fax, ReceivedFax } from '@/domain/models/fax';
+import { getFaxFileName, shareApiFile, shareFaxPdf } from '@/services/sharing/share-fax';
 import { getErrorMessage } from '@/utils/error-message';
 
 import { showToast } from './use-toast-store';
 
 interface Sharing {
   sharePdf(fax: Fax): void;
+  /** Shares the TIFF exactly as the carrier delivered it. */
+  shareOriginal(fax: ReceivedFax): void;
   /** Always downloads the file. `fileName` must match `[\w.-]+` and end in `.pdf` or `.tif`. */
   shareApiFile(apiPath: string, fileName: string): void;
   isSharing: boolean;
@@ -25,6 +27,8 @@ export function useSharing(): Sharing {
   });
   return {
     sharePdf: (fax) => mutate(() => shareFaxPdf(session, fax)),
+    shareOriginal: ({ originalUrl, entry }) =>
+      mutate(() => shareApiFile(session, originalUrl, getFaxFileName(entry, 'tif'))),
     shareApiFile: (apiPath, fileName) => mutate(() => shareApiFile(session, apiPath, fileName)),
     isSharing: isPending,
   };

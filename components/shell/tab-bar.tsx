@@ -13,7 +13,7 @@ import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { TabButton } from './tab-button';
 
 export const TABS = [
-  { routeName: 'index', id: 'inbox', icon: 'inbox' },
+  { routeName: '(inbox)', id: 'inbox', icon: 'inbox' },
   { routeName: 'sent', id: 'sent', icon: 'send' },
   { routeName: 'archive', id: 'archive', icon: 'inventory-2' },
   { routeName: 'settings', id: 'settings', icon: 'settings' },
@@ -38,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     const route = state.routes.find(({ name }) => name === routeName);
     // `useScrollToTop` listens for this event.
     navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
-    navigation.navigate(routeName, route?.params);
+    navigation.navigate(routeName);
   }
 
   const sideInset = Math.max(insets.left, insets.right);

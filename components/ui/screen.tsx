@@ -5,7 +5,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SCREEN_GUTTER, SPACE } from '@/constants/layout';
+import { CONTENT_COLUMN_STYLE, SPACE } from '@/constants/layout';
 import { ColorSchemeContext, createThemedStyles } from '@/contexts/color-scheme-context';
 import { SafeEdgesContext } from '@/contexts/safe-edges-context';
 
@@ -77,12 +77,7 @@ const useStyles = createThemedStyles((colors) =>
     fill: { flex: 1 },
     panes: { flex: 1, flexDirection: 'row' },
     narrowPane: { width: 460, borderEndWidth: 1, borderEndColor: colors.divider },
-    column: {
-      width: '100%',
-      maxWidth: MAX_CONTENT_WIDTH,
-      alignSelf: 'center',
-      paddingHorizontal: SCREEN_GUTTER,
-    },
+    column: CONTENT_COLUMN_STYLE,
     content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.lg, paddingBottom: SPACE.xxl },
     footerBar: { borderTopWidth: 1, borderTopColor: colors.divider },
     footer: { gap: SPACE.xs, paddingVertical: SPACE.sm },

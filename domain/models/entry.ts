@@ -59,6 +59,8 @@ export const entryStatusSchema = z.enum([
 ]);
 export type EntryStatus = z.infer<typeof entryStatusSchema>;
 
+export const MAX_SEARCH_LENGTH = 64;
+
 export const archiveFiltersSchema = z.strictObject({
   direction: z.enum(['sent', 'received']).optional(),
   statuses: z.array(entryStatusSchema).min(1).max(entryStatusSchema.options.length).optional(),
@@ -67,6 +69,6 @@ export const archiveFiltersSchema = z.strictObject({
   /** Exclusive upper bound of `createdAt`. */
   toTime: epochMsSchema.optional(),
   /** A whole number, or its first or last digits, as the user typed it. */
-  search: z.string().max(64).optional(),
+  search: z.string().max(MAX_SEARCH_LENGTH).optional(),
 });
 export type ArchiveFilters = z.infer<typeof archiveFiltersSchema>;

@@ -10,7 +10,6 @@ export const viewer = {
   sharePdf: 'Share as PDF',
   shareOriginal: 'Share the original file',
   rotate: 'Rotate',
-  markRead: 'Mark as read',
   markUnread: 'Mark as unread',
   deleted: 'Fax deleted',
   note: {
@@ -24,5 +23,6 @@ export const viewer = {
     title: 'This fax can’t be shown',
     message: 'It arrived damaged. Ask the sender to send it again, or try the file in another app.',
   },
+  notSaved: 'This fax isn’t saved on this device. It opens when you’re back online.',
   notFound: { title: 'This fax isn’t here', message: 'It was deleted, or the link is wrong.' },
 };

@@ -1,0 +1,1 @@
+export { SelectedFaxPane as default } from '@/components/archive/selected-fax-pane';

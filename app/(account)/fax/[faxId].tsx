@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { useLocalSearchParams } from 'expo-router';
+
+import { FaxViewerScreen } from '@/components/viewer/fax-viewer-screen';
+
+export default function FaxRoute(): ReactNode {
+  const { faxId } = useLocalSearchParams<{ faxId: string }>();
+  return <FaxViewerScreen key={faxId} faxId={faxId} />;
+}
