@@ -23,10 +23,6 @@ export function getTextDirection(text: string): 'ltr' | 'rtl' {
   return /^\P{L}*(?=\p{L})\p{Script=Arabic}/u.test(text) ? 'rtl' : 'ltr';
 }
 
-export function getItemCenter({ x, y, w, h }: EditItem): Point {
-  return { x: x + w / 2, y: y + h / 2 };
-}
-
 /** Sets the top-left corner, as near to `x` and `y` as keeps the item on the page. */
 export function moveItem(item: EditItem, { x, y }: Point): EditItem {
   return {

@@ -1,5 +1,5 @@
 export const editor = {
-  title: 'Fill and sign',
+  title: 'Fill & sign',
   page: 'The page that you are filling in',
   redo: 'Redo',
   zoomIn: 'Zoom in',

@@ -1,1 +1,56 @@
-export const scanner = {};
+export const scanner = {
+  title: 'Scan pages',
+  hint: 'Fit the whole page in the frame.\nIts edges are found for you.',
+  shutter: 'Take photo',
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  captureFailed:
+    'That photo couldn’t be saved. Check that the device has free space, then try again.',
+  tile: 'Scanned page {{number, number}}',
+  blurredTile: 'Scanned page {{number, number}}, blurred',
+  blurredPage: 'Page {{number, number}} looks blurred.',
+  blurredPhoto: 'This photo looks blurred. Hold still and retake it.',
+  adjust: 'Crop and filter',
+  retake: 'Retake',
+  retaking: 'Retaking page {{number, number}}',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  deleted: 'Page deleted',
+  chooseFile: 'Choose a file instead',
+  denied: {
+    title: 'Camera access is off',
+    message:
+      'Hoopoe uses the camera only to scan the pages that you fax. Allow it in Settings, then come back.',
+    webMessage:
+      'Hoopoe uses the camera only to scan the pages that you fax. Open the site settings from the icon beside the address bar, allow the camera, then try again.',
+  },
+  unavailable: {
+    title: 'No camera available',
+    message:
+      'This device has no camera, or another app is using it. You can fax a photo or a PDF that you already have.',
+  },
+  adjustTitle: 'Adjust page {{number, number}}',
+  tabs: { crop: 'Crop', result: 'Result' },
+  corners: {
+    topLeft: 'Top left corner',
+    topRight: 'Top right corner',
+    bottomRight: 'Bottom right corner',
+    bottomLeft: 'Bottom left corner',
+  },
+  rotate: 'Rotate',
+  wholePhoto: 'Whole photo',
+  filter: 'Filter',
+  filters: { black_and_white: 'Black and white', grey: 'Grey' },
+  darkness: 'Darkness',
+  darknessLevels: {
+    lightest: 'Lightest',
+    lighter: 'Lighter',
+    normal: 'Normal',
+    darker: 'Darker',
+    darkest: 'Darkest',
+  },
+  resultImage: 'The page after cropping and filtering',
+  landscapeNote: 'A wide page is sent sideways, so that it stays large.',
+  editedNote: 'Added text and signatures don’t follow a new crop or turn. Check them afterwards.',
+  keep: 'Keep page',
+};

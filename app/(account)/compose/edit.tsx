@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { useLocalSearchParams } from 'expo-router';
+
+import { PageEditorScreen } from '@/components/editor/page-editor-screen';
+
+export default function EditRoute(): ReactNode {
+  const { pageId } = useLocalSearchParams<{ pageId: string }>();
+  return <PageEditorScreen pageId={pageId} />;
+}
