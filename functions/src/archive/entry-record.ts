@@ -3,6 +3,7 @@ import {
   type DocumentReference,
   FieldValue,
   type Firestore,
+  type Precondition,
   type Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
@@ -58,12 +59,14 @@ export function updateEntry(
   transaction: Transaction,
   entryRef: EntryRef,
   changes: EntryChanges,
+  precondition: Precondition = { exists: true },
 ): void {
-  transaction.update(entryRef, {
+  const fields = {
     ...changes,
     ...(changes.numbers && { searchTokens: createSearchTokens(changes.numbers) }),
     updatedAt: FieldValue.serverTimestamp(),
-  });
+  };
+  transaction.update(entryRef, fields, precondition);
 }
 
 export function convertToMicros(timestamp: Timestamp): number {
