@@ -1,4 +1,4 @@
-import { extractDigits, normalizeDigits, parseRecipients } from './recipients';
+import { convertDigitsToAscii, extractDigits, parseRecipients } from './recipients';
 
 /** Every written form of one number ends in the same digits. */
 const NUMBER_SUFFIX_LENGTH = 6;
@@ -31,7 +31,7 @@ export interface ContactIndex {
 
 /** Makes the forms of a name that people consider equal compare as equal. */
 export function normalizeSearchText(text: string): string {
-  const plainText = normalizeDigits(text)
+  const plainText = convertDigitsToAscii(text)
     .normalize('NFD')
     .replace(IGNORED_CHARACTERS, '')
     .toLowerCase();

@@ -9,7 +9,7 @@ const DASHES = /[_\u0640\u2010-\u2015\u2212\u30fc]/g;
 const SPACES = /[^\S\t\n\r\u2028\u2029]+/g;
 
 /** Converts Persian digits, Arabic-Indic digits and full-width characters to ASCII. */
-export function normalizeDigits(text: string): string {
+export function convertDigitsToAscii(text: string): string {
   return text
     .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(FULL_WIDTH_CHARACTERS, (character) =>
@@ -19,7 +19,7 @@ export function normalizeDigits(text: string): string {
 
 /** Converts digits, dashes and spaces to ASCII, and removes invisible marks. */
 export function normalizeNumberText(text: string): string {
-  return normalizeDigits(text)
+  return convertDigitsToAscii(text)
     .replace(INVISIBLE_MARKS, '')
     .replace(DASHES, '-')
     .replace(SPACES, ' ')
@@ -27,5 +27,5 @@ export function normalizeNumberText(text: string): string {
 }
 
 export function extractDigits(text: string): string {
-  return normalizeDigits(text).replace(/\D/g, '');
+  return convertDigitsToAscii(text).replace(/\D/g, '');
 }
