@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { languageSchema } from '@/domain/models/primitives';
 import { deviceValues } from '@/services/storage/key-registry';
 
-const appearanceSchema = z.object({
+export const appearanceSchema = z.object({
   language: z.enum(['system', ...languageSchema.options]),
   colorScheme: z.enum(['system', 'light', 'dark']),
 });

@@ -7,7 +7,7 @@ import { ignoreError } from '@/utils/ignore-error';
 
 type AuthState =
   | { status: 'loading' }
-  | { status: 'signed_in'; accountId: string }
+  | { status: 'signed_in'; accountId: string; email?: string }
   | { status: 'signed_out'; reason: 'launch' | 'expired' | 'requested' };
 
 interface AuthStore {
@@ -30,7 +30,9 @@ export const useAuthStore = create<AuthStore>((set, get) => ({
     });
     return auth.onAuthStateChanged((user) => {
       if (user) {
-        set({ authState: { status: 'signed_in', accountId: user.uid } });
+        set({
+          authState: { status: 'signed_in', accountId: user.uid, email: user.email ?? undefined },
+        });
         deviceValues.writeValue('active-account-id', user.uid).catch(ignoreError);
         return;
       }

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
 import { useSession } from '@/contexts/session-context';
 import { HOUR_MS } from '@/domain/limits';
@@ -10,10 +9,9 @@ import {
   preferencesSchema,
   savePreferences,
 } from '@/services/notifications/preferences';
-import { getErrorMessage } from '@/utils/error-message';
 
 import { type StoredQuery, setStoredQueryData, useStoredQuery } from './use-stored-query';
-import { showToast } from './use-toast-store';
+import { showErrorToast } from './use-toast-store';
 
 interface AccountPreferences {
   /** Undefined until loaded. Shows a change while it is being saved. */
@@ -24,7 +22,6 @@ interface AccountPreferences {
 export function usePreferences(): AccountPreferences {
   const services = useServices();
   const session = useSession();
-  const { t } = useLocale();
   const query: StoredQuery<Preferences> = {
     key: 'preferences',
     schema: preferencesSchema,
@@ -36,7 +33,7 @@ export function usePreferences(): AccountPreferences {
     mutationFn: (preferences: Preferences) =>
       savePreferences(services, session.accountId, preferences),
     onSuccess: (_result, preferences) => setStoredQueryData(session, query, preferences),
-    onError: (error) => showToast({ message: getErrorMessage(t, error) }),
+    onError: showErrorToast,
   });
   return { preferences: isPending ? variables : data, updatePreferences: mutate };
 }

@@ -6,9 +6,12 @@ import { Tabs } from 'expo-router/js-tabs';
 import { TABS, TabBar } from '@/components/shell/tab-bar';
 import { TabScene } from '@/components/shell/tab-scene';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { useSavedSignatures } from '@/hooks/use-saved-signatures';
 
 export default function TabsLayout(): ReactNode {
   const isWide = useIsWideLayout();
+  // Keeps the offline copy current, and uploads any signature that was saved offline.
+  useSavedSignatures();
   return (
     <Tabs
       // A browser's back button retraces every step; Android's returns to the first tab.

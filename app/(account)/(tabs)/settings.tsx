@@ -1,14 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { FaxNumberCard } from '@/components/account/fax-number-card';
-import { Screen } from '@/components/ui/screen';
-import { useLocale } from '@/contexts/locale-context';
-
-export default function SettingsRoute(): ReactNode {
-  const { t } = useLocale();
-  return (
-    <Screen variant="tab" title={t('common.tabs.settings')}>
-      <FaxNumberCard />
-    </Screen>
-  );
-}
+export { SettingsScreen as default } from '@/components/settings/settings-screen';
