@@ -27,8 +27,11 @@ export function useStartDraft(): DraftStarters {
   const { t } = useLocale();
   const { store, actions } = useDraftContext();
 
-  /** Resolves to null when the user keeps the existing draft. */
-  async function startDraft(createNext: (id: string) => Draft): Promise<Draft | null> {
+  /** With `editedPageIndex`, the Page Editor opens above Compose. */
+  async function startDraft(
+    createNext: (id: string) => Draft,
+    editedPageIndex?: number,
+  ): Promise<void> {
     if (hasDraftContent(store.getState().draft)) {
       const isConfirmed = await requestConfirmation({
         title: t('compose.replace.title'),
@@ -37,11 +40,13 @@ export function useStartDraft(): DraftStarters {
         cancelLabel: t('compose.discard.cancel'),
         isDestructive: true,
       });
-      if (!isConfirmed) return null;
+      if (!isConfirmed) return;
     }
-    const draft = actions.replaceDraft(createNext);
-    router.push('/compose');
-    return draft;
+    const { pages } = actions.replaceDraft(createNext);
+    const pageId = pages.find((_page, index) => index === editedPageIndex)?.id;
+    if (pageId)
+      router.push({ pathname: '/compose/edit', params: { pageId } }, { withAnchor: true });
+    else router.push('/compose');
   }
 
   return {
@@ -52,11 +57,8 @@ export function useStartDraft(): DraftStarters {
       await startDraft((id) => createForwardDraft(id, fax.document?.pages ?? [], rotation));
     },
     async startSign(fax, pageIndex, rotation) {
-      const draft = await startDraft((id) =>
-        createReplyDraft(id, fax, fax.document?.pages ?? [], rotation),
-      );
-      const pageId = draft?.pages[pageIndex]?.id;
-      if (pageId) router.push({ pathname: '/compose/edit', params: { pageId } });
+      const pages = fax.document?.pages ?? [];
+      await startDraft((id) => createReplyDraft(id, fax, pages, rotation), pageIndex);
     },
     async startJobEdit(fax) {
       const { editedJob } = store.getState().draft;

@@ -8,12 +8,16 @@ import type { Language } from '@/domain/models/primitives';
 
 import { isolateLeftToRight, localizeDigits } from './format-number';
 
+/** People look for "Iran", not its official name. Other aliases are abbreviated or ambiguous. */
+const COUNTRIES_KNOWN_BY_ALIAS = ['CN', 'GM', 'IR', 'MK', 'PS', 'RU', 'TW', 'TZ', 'US'];
+
 // Hermes has no Intl.DisplayNames, so the names are bundled.
 registerLocale(englishNames);
 registerLocale(persianNames);
 
 export function getCountryName(country: string, language: Language): string {
-  return getName(country, language) ?? country;
+  const select = COUNTRIES_KNOWN_BY_ALIAS.includes(country) ? 'alias' : 'official';
+  return getName(country, language, { select }) ?? country;
 }
 
 /** Returns "+98" for "IR". */

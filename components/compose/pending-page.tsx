@@ -45,7 +45,11 @@ function LocalPageLayers({ pageId }: { pageId: string }): ReactNode {
             contentFit={isLocalPreview ? 'contain' : 'fill'}
           />
         </View>
-        {!!overlayUri && <Image {...imageProps} source={{ uri: overlayUri }} contentFit="fill" />}
+        {!!overlayUri && (
+          <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+            <Image {...imageProps} source={{ uri: overlayUri }} contentFit="fill" />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -94,6 +98,8 @@ const useStyles = createThemedStyles((colors) =>
       backgroundColor: colors.raised,
     },
     paper: { backgroundColor: FAX_PAPER_COLOR },
+    // An overlay captured in a browser has an opaque white background.
+    overlay: { mixBlendMode: 'multiply' },
     badge: { padding: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: colors.raised },
     track: {
       width: '70%',

@@ -10,12 +10,7 @@ import { DraftPreview } from './draft-preview';
 export function PreviewScreen({ pageId }: { pageId: string | undefined }): ReactNode {
   const { t } = useLocale();
   return (
-    <Screen
-      variant="back"
-      layout="fill"
-      title={t('compose.preview.title')}
-      onExit={() => router.dismissTo('/compose')}
-    >
+    <Screen variant="back" layout="fill" title={t('compose.preview.title')}>
       <DraftPreview
         pageId={pageId}
         onPageIdChange={(nextPageId) => router.setParams({ pageId: nextPageId })}

@@ -24,6 +24,8 @@ import { RecipientProblems } from './recipient-problems';
 
 /** Every number is invalid while it is half typed, so the error waits for a pause. */
 const ERROR_DEBOUNCE_MS = 1.2 * SECOND_MS;
+/** Many times the longest valid list. It bounds the parsing done on each keystroke. */
+const MAX_TEXT_LENGTH = 4000;
 
 export function RecipientField(): ReactNode {
   const { t } = useLocale();
@@ -62,6 +64,7 @@ export function RecipientField(): ReactNode {
         )}
         value={recipientText}
         error={visibleProblems.length > 0 ? t(errorKey) : null}
+        maxLength={MAX_TEXT_LENGTH}
         inputMode="tel"
         autoComplete="off"
         enterKeyHint="done"

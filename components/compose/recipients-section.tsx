@@ -19,7 +19,8 @@ import { useRecentRecipients } from '@/hooks/use-recent-recipients';
 import { NumberChips } from './number-chips';
 import { RecipientField } from './recipient-field';
 
-const MAX_VISIBLE_RECENT_COUNT = 4;
+/** Most faxes have one recipient, so fewer are offered after the first. */
+const RECENT_COUNTS = { beforeFirst: 4, afterFirst: 2 };
 
 export function RecipientsSection(): ReactNode {
   const { t } = useLocale();
@@ -28,6 +29,7 @@ export function RecipientsSection(): ReactNode {
   const defaultCountry = useDraftState((state) => state.defaults.defaultCountry);
   const isTelefaxOn = useDraftState((state) => resolveOptions(state).telefaxMode);
   const recentNumbers = filterRecentNumbers(draft, useRecentRecipients());
+  const recentCount = RECENT_COUNTS[draft.recipients.length > 0 ? 'afterFirst' : 'beforeFirst'];
   const { numbers } = resolveRecipients(draft, defaultCountry);
   const isReplyWithoutNumber =
     draft.replyToId !== null && draft.recipients.length === 0 && draft.recipientText === '';
@@ -52,7 +54,7 @@ export function RecipientsSection(): ReactNode {
         <RecipientField />
         <NumberChips
           kind="recent"
-          numbers={recentNumbers.slice(0, MAX_VISIBLE_RECENT_COUNT)}
+          numbers={recentNumbers.slice(0, recentCount)}
           onPress={addRecentNumber}
           style={styles.recents}
         />

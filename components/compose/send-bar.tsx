@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { TFunction } from 'i18next';
 
@@ -58,6 +59,7 @@ export function SendBar(): ReactNode {
   const isOnline = useIsOnline();
   const blocker = findSendBlocker(state, useServerTime(SCHEDULE_CHECK_INTERVAL_MS));
   const pages = findReadyPages(state) ?? [];
+  const refusalCount = state.draft.refusals.length;
   const blockerMessage = isOnline
     ? blocker && t(`compose.send.blockers.${blocker}`)
     : t('errors.offline');
@@ -65,15 +67,24 @@ export function SendBar(): ReactNode {
   return (
     <>
       {isOnline && state.sendError !== null && <SendError error={state.sendError} />}
-      <Text variant="detail" color="secondInk" isCentered aria-live="polite">
-        {pages.length > 0 && formatSummary(t, pages)}
-        {pages.length > 0 && !!blockerMessage && '\n'}
+      <View aria-live="polite">
+        {pages.length > 0 && (
+          <Text variant="detail" color="secondInk" isCentered>
+            {formatSummary(t, pages)}
+          </Text>
+        )}
+        {/* The refusal itself may be scrolled out of view. */}
+        {refusalCount > 0 && (
+          <Text variant="detailStrong" color="bad" isCentered>
+            {t('compose.send.refused', { count: refusalCount })}
+          </Text>
+        )}
         {!!blockerMessage && (
           <Text variant="detailStrong" color={isOnline ? 'secondInk' : 'bad'} isCentered>
             {blockerMessage}
           </Text>
         )}
-      </Text>
+      </View>
       <Button
         size="large"
         icon={state.draft.scheduledAt === null ? 'send' : 'schedule'}

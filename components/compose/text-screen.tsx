@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { router } from 'expo-router';
-
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
 import { Screen } from '@/components/ui/screen';
@@ -15,6 +13,7 @@ import { MAX_COVER_TEXT_LENGTH, MAX_TEXT_LENGTH } from '@/domain/limits';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePageText } from '@/hooks/use-page-text';
 import { useTextStyle } from '@/hooks/use-text-style';
+import { navigateBack } from '@/services/navigation';
 
 import { DraftBanners } from './draft-banners';
 import { DraftPreview } from './draft-preview';
@@ -31,10 +30,6 @@ const TEXT_KINDS = {
     maxLength: MAX_COVER_TEXT_LENGTH,
   },
 } as const;
-
-function returnToCompose(): void {
-  router.dismissTo('/compose');
-}
 
 /** Edits the cover's message, or the text behind `pageId`. A new id starts a new text page. */
 export function TextScreen({ pageId }: { pageId: string }): ReactNode {
@@ -53,9 +48,8 @@ export function TextScreen({ pageId }: { pageId: string }): ReactNode {
       variant="back"
       layout="fill"
       title={t(titleKey)}
-      onExit={returnToCompose}
       actions={
-        <Button variant="plain" size="compact" label={t('common.done')} onPress={returnToCompose} />
+        <Button variant="plain" size="compact" label={t('common.done')} onPress={navigateBack} />
       }
       banner={<DraftBanners />}
       aside={

@@ -15,7 +15,7 @@ export function createForwardDraft(id: string, pages: Page[], rotation: Rotation
 
 /** A sender's number that cannot take a fax is left as text, where the field shows the reason. */
 export function createReplyDraft(id: string, fax: Fax, pages: Page[], rotation?: Rotation): Draft {
-  // No country is given: a caller ID in national form would be a guessed destination.
+  // A valid caller ID is stored as E.164, which needs no country.
   const { numbers, problems } = parseRecipients(fax.entry.numbers.join('\n'), '');
   return {
     ...createForwardDraft(id, pages, rotation),

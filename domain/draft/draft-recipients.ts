@@ -1,3 +1,4 @@
+import { MAX_RECIPIENT_COUNT } from '../limits';
 import { type ParsedRecipients, extractDigits, parseRecipients } from '../recipients';
 import type { Draft } from './draft';
 
@@ -5,8 +6,12 @@ const TRAILING_SEPARATOR = /[,;،؛]$/;
 
 /** Returns the chips and the typed text together, since a number counts before it is a chip. */
 export function resolveRecipients(draft: Draft, defaultCountry: string): ParsedRecipients {
-  const text = [...draft.recipients, draft.recipientText].join('\n');
-  return parseRecipients(text, draft.country ?? defaultCountry);
+  const country = draft.country ?? defaultCountry;
+  const typed = parseRecipients(draft.recipientText, country);
+  const numbers = [...new Set([...draft.recipients, ...typed.numbers])];
+  // This runs on each keystroke, so the chips are parsed again only to report the excess.
+  if (numbers.length <= MAX_RECIPIENT_COUNT) return { numbers, problems: typed.problems };
+  return parseRecipients([...draft.recipients, draft.recipientText].join('\n'), country);
 }
 
 /** Makes a chip of each valid typed number. The rest stays in the field. */

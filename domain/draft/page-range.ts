@@ -1,5 +1,5 @@
 import { MAX_PAGE_COUNT } from '../limits';
-import { normalizeDigits } from '../recipients';
+import { convertDigitsToAscii } from '../recipients';
 
 /** Page numbers from 1, both inclusive. */
 export interface PageRange {
@@ -13,8 +13,8 @@ export function parsePageRange(
   lastText: string,
   pageCount: number,
 ): PageRange | null {
-  const first = Number(normalizeDigits(firstText));
-  const last = Number(normalizeDigits(lastText));
+  const first = Number(convertDigitsToAscii(firstText));
+  const last = Number(convertDigitsToAscii(lastText));
   if (!Number.isInteger(first) || !Number.isInteger(last)) return null;
   const isInBounds = first >= 1 && first <= last && last <= pageCount;
   return isInBounds && last - first < MAX_PAGE_COUNT ? { first, last } : null;

@@ -5,7 +5,7 @@ import type { Session } from '../session';
 import { type AttachmentActions, createAttachmentActions } from './attachments';
 import { type DraftSender, createDraftSender } from './draft-sender';
 import { replaceDraft, saveDraft } from './draft-storage';
-import { type DraftStore, changeDraft, retryRendering } from './draft-store';
+import { type DraftStore, retryRendering } from './draft-store';
 import { type PageActions, createPageActions } from './page-actions';
 
 export interface DraftActions extends PageActions, AttachmentActions, DraftSender {
@@ -23,12 +23,17 @@ export function createDraftActions(
   store: DraftStore,
   onAccepted: (entry: SentEntry) => void,
 ): DraftActions {
+  /** An error of the last send no longer describes a form that the user has changed. */
+  function changeForm(change: (draft: Draft) => Draft): void {
+    store.setState(({ draft }) => ({ draft: change(draft), sendError: null }));
+  }
+
   return {
     ...createPageActions(store, session.draftFiles),
     ...createAttachmentActions(store, session.draftFiles),
     ...createDraftSender(session, store, onAccepted),
-    changeDraft: (change) => changeDraft(store, change),
-    setFields: (fields) => changeDraft(store, (draft) => ({ ...draft, ...fields })),
+    changeDraft: changeForm,
+    setFields: (fields) => changeForm((draft) => ({ ...draft, ...fields })),
     replaceDraft: (createNext) => replaceDraft(session, store, createNext),
     retrySaving: () => void saveDraft(session, store),
     retryRendering: () => retryRendering(store),

@@ -131,10 +131,10 @@ export function startDraftRenderer({ api, draftFiles }: Session, store: DraftSto
       if (step.file) await uploader.uploadFile(step.file);
       const result = await limitCalls(() => (isStepNeeded(step) ? callServer(api, step) : null));
       if (!result || !isStepNeeded(step)) return;
-      // Without this check, the same step would be planned again without end.
-      if (result.pages.length === 0) throw new Error(`No page was rendered for ${step.keys[0]}`);
       failureCountByKey.delete(step.keys[0]);
       changeDraft(store, (draft) => applyRenderResult(draft, step, result, getServerTime()));
+      // A step that is still needed would otherwise be planned again without end.
+      if (result.pages.length === 0) throw new Error(`No page was rendered for ${step.keys[0]}`);
     } catch (error) {
       if (isStepNeeded(step)) handleStepError(step, error);
     } finally {

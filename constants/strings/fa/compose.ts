@@ -155,6 +155,8 @@ export const compose: typeof english = {
     lineSeconds: 'حدود {{seconds, number}} ثانیه روی خط',
     lineMinutes_one: 'حدود یک دقیقه روی خط',
     lineMinutes_other: 'حدود {{count, number}} دقیقه روی خط',
+    refused_one: '۱ فایل کنار گذاشته شد',
+    refused_other: '{{count, number}} فایل کنار گذاشته شد',
     queued: 'فکس شما در راه است',
     scheduled: 'فکس شما در زمان انتخاب‌شده فرستاده می‌شود',
     blockers: {
