@@ -11,7 +11,7 @@ const MIN_PRINT_RANGE = 16;
 /** The sharpest print decides, since soft shadows and pictures say nothing about focus. */
 const SHARPNESS_PERCENTILE = 0.85;
 /** In focus, one pixel's step covers at least this share of a tile's range. */
-const MIN_SHARPNESS = 0.45;
+const MIN_SHARPNESS = 0.4;
 
 interface Tile {
   lightest: number;

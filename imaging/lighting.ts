@@ -4,6 +4,8 @@ import { type PageGrid, createPageGrid } from './page-grid';
 import { fillHoles, findRegions, visitNeighbours } from './regions';
 import { enlargeImage, shrinkImage } from './resize';
 
+/** In cells. Wide enough that a sliver of light desk in the crop does not enclose a shadow. */
+const BORDER_WIDTH = 4;
 /** Ratios to the paper's level. An enclosed area below the first may be a fill or a picture. */
 const MAX_ENCLOSED_FILL_RATIO = 0.8;
 /** Shadows reach the border too, so an area that does must be nearly black to count as a fill. */
@@ -58,7 +60,7 @@ function hasSharpOutline({ edgeRatios }: DarkRegion, maxRatio: number): boolean 
 
 /** Raises `background` to the surrounding paper's level under fills and pictures inside the page. */
 function eraseEnclosedFills({ background }: PageGrid): void {
-  const surround = fillHoles(background);
+  const surround = fillHoles(background, BORDER_WIDTH);
   for (const region of findDarkRegions(background, surround, MAX_ENCLOSED_FILL_RATIO)) {
     if (!hasSharpOutline(region, SHARP_EDGE_RATIO)) continue;
     for (const cell of region.cells) background.pixels[cell] = surround.pixels[cell];

@@ -1,40 +1,36 @@
-import { type GreyImage, mapLevels } from './image';
+import type { GreyImage } from './image';
+
+/** XOR with 255 inverts a level, so one routine finds maxima and minima with no extra pass. */
+const MAXIMUM_MASK = 0;
+const MINIMUM_MASK = 255;
 
 /**
- * Takes the maximum over `radius` pixels on both sides along each row, and transposes the result
- * so that a second call covers the columns. Van Herk's method: the cost is independent of `radius`.
+ * Takes the extreme within `radius` pixels along each row, and transposes the result so that a
+ * second call covers the columns. The window is rescanned only when its extreme slides out.
  */
-function dilateRowsAndTranspose(image: GreyImage, radius: number): GreyImage {
+function filterRowsAndTranspose(image: GreyImage, radius: number, mask: number): GreyImage {
   const { width, height, pixels: source } = image;
-  const windowLength = 2 * radius + 1;
-  const paddedLength = Math.ceil((width + 2 * radius) / windowLength) * windowLength;
-  const row = new Uint8Array(paddedLength);
-  const prefixMaxima = new Uint8Array(paddedLength);
-  const suffixMaxima = new Uint8Array(paddedLength);
   const pixels = new Uint8Array(source.length);
   for (let y = 0; y < height; y++) {
-    row.set(source.subarray(y * width, (y + 1) * width), radius);
-    for (let start = 0; start < paddedLength; start += windowLength) {
-      let prefix = 0;
-      let suffix = 0;
-      for (let left = start, right = start + windowLength - 1; right >= start; left++, right--) {
-        if (row[left] > prefix) prefix = row[left];
-        if (row[right] > suffix) suffix = row[right];
-        prefixMaxima[left] = prefix;
-        suffixMaxima[right] = suffix;
+    const rowEnd = (y + 1) * width;
+    let next = y * width;
+    let extreme = 0;
+    let expiry = -1;
+    for (let centre = next, index = y; centre < rowEnd; centre++, index += height) {
+      if (centre === expiry) {
+        extreme = 0;
+        next = centre - radius;
       }
-    }
-    for (let x = 0, end = 2 * radius, index = y; x < width; x++, end++, index += height) {
-      const suffix = suffixMaxima[x];
-      const prefix = prefixMaxima[end];
-      pixels[index] = suffix > prefix ? suffix : prefix;
+      for (const last = centre + radius; next <= last && next < rowEnd; next++) {
+        const level = source[next] ^ mask;
+        if (level < extreme) continue;
+        extreme = level;
+        expiry = next + radius + 1;
+      }
+      pixels[index] = extreme ^ mask;
     }
   }
   return { width: height, height: width, pixels };
-}
-
-function invertImage(image: GreyImage): GreyImage {
-  return mapLevels(image, (level) => 255 - level);
 }
 
 /** Replaces each pixel with the maximum within `radiusX` columns and `radiusY` rows of it. */
@@ -43,7 +39,8 @@ export function dilateImage(
   radiusX: number,
   radiusY: number = radiusX,
 ): GreyImage {
-  return dilateRowsAndTranspose(dilateRowsAndTranspose(image, radiusX), radiusY);
+  const transposed = filterRowsAndTranspose(image, radiusX, MAXIMUM_MASK);
+  return filterRowsAndTranspose(transposed, radiusY, MAXIMUM_MASK);
 }
 
 /** Replaces each pixel with the minimum within `radiusX` columns and `radiusY` rows of it. */
@@ -52,7 +49,8 @@ export function erodeImage(
   radiusX: number,
   radiusY: number = radiusX,
 ): GreyImage {
-  return invertImage(dilateImage(invertImage(image), radiusX, radiusY));
+  const transposed = filterRowsAndTranspose(image, radiusX, MINIMUM_MASK);
+  return filterRowsAndTranspose(transposed, radiusY, MINIMUM_MASK);
 }
 
 /** Erases dark marks up to `2 * radius` pixels wide, and leaves all other edges where they are. */
@@ -60,28 +58,34 @@ export function closeImage(image: GreyImage, radius: number): GreyImage {
   return erodeImage(dilateImage(image, radius), radius);
 }
 
-/** Shrinks by `factor`, keeping the darkest pixel of each block. */
-export function shrinkToMinima(image: GreyImage, factor: number): GreyImage {
-  const { width: sourceWidth, pixels: source } = image;
+function shrinkToExtremes(image: GreyImage, factor: number, mask: number): GreyImage {
+  const { width: sourceWidth, height: sourceHeight, pixels: source } = image;
   const width = Math.ceil(sourceWidth / factor);
-  const height = Math.ceil(image.height / factor);
-  const pixels = new Uint8Array(width * height).fill(255);
-  for (let y = 0, offset = 0; y < image.height; y++) {
-    const rowEnd = offset + sourceWidth;
-    for (let index = Math.floor(y / factor) * width; offset < rowEnd; index++) {
-      const blockEnd = offset + factor < rowEnd ? offset + factor : rowEnd;
-      let minimum = pixels[index];
-      for (; offset < blockEnd; offset++) {
-        const level = source[offset];
-        if (level < minimum) minimum = level;
+  const height = Math.ceil(sourceHeight / factor);
+  const pixels = new Uint8Array(width * height);
+  for (let y = 0, index = 0; y < height; y++) {
+    const startOffset = y * factor * sourceWidth;
+    const endOffset = Math.min(startOffset + factor * sourceWidth, source.length);
+    for (let x = 0; x < sourceWidth; index++) {
+      let extreme = 0;
+      for (const right = x + factor; x < right && x < sourceWidth; x++) {
+        for (let offset = startOffset + x; offset < endOffset; offset += sourceWidth) {
+          const level = source[offset] ^ mask;
+          if (level > extreme) extreme = level;
+        }
       }
-      pixels[index] = minimum;
+      pixels[index] = extreme ^ mask;
     }
   }
   return { width, height, pixels };
 }
 
+/** Shrinks by `factor`, keeping the darkest pixel of each block. */
+export function shrinkToMinima(image: GreyImage, factor: number): GreyImage {
+  return shrinkToExtremes(image, factor, MINIMUM_MASK);
+}
+
 /** Shrinks by `factor`, keeping the lightest pixel of each block. */
 export function shrinkToMaxima(image: GreyImage, factor: number): GreyImage {
-  return invertImage(shrinkToMinima(invertImage(image), factor));
+  return shrinkToExtremes(image, factor, MAXIMUM_MASK);
 }

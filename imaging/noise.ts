@@ -26,7 +26,7 @@ interface ContrastRule {
 }
 
 const STROKE_RULE: ContrastRule = { minimum: 18, grainGain: 2, mottleGain: 10, maxInkShare: 0.42 };
-const CORE_RULE: ContrastRule = { minimum: 28, grainGain: 4, mottleGain: 20, maxInkShare: 0.85 };
+const CORE_RULE: ContrastRule = { minimum: 28, grainGain: 4, mottleGain: 20, maxInkShare: 0.78 };
 
 /** For each grid cell, the contrasts that separate ink from the paper's own variation. */
 export interface NoiseLimits {

@@ -7,6 +7,8 @@ import { shrinkImage } from './resize';
  * cell on A4 at any resolution. That is what makes a preview look like the full-size page.
  */
 const GRID_LENGTH = 280;
+/** Rounding a preview's cell size down would quadruple the work on its grid. */
+const ROUNDING_BIAS = 0.2;
 /** In cells: half the width of the widest pen or headline stroke. */
 const STROKE_RADIUS = 4;
 
@@ -22,7 +24,7 @@ export interface PageGrid {
 }
 
 function getHalfCellSize({ width, height }: Size): number {
-  return Math.max(1, Math.round(Math.max(width, height) / GRID_LENGTH / 2));
+  return Math.max(1, Math.round(Math.max(width, height) / GRID_LENGTH / 2 + ROUNDING_BIAS));
 }
 
 /** Erases dark marks that are at most `2 * radiusX` cells wide or `2 * radiusY` cells high. */

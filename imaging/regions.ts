@@ -42,8 +42,11 @@ export function findRegions({ width, pixels: mask }: GreyImage): Int32Array[] {
   return regions;
 }
 
-/** Raises each dark area that does not reach the border to the level around it (priority flood). */
-export function fillHoles(image: GreyImage): GreyImage {
+/**
+ * Raises each dark area to the level around it, unless it comes within `margin` pixels of the
+ * border. This is a priority flood inwards from that margin.
+ */
+export function fillHoles(image: GreyImage, margin: number): GreyImage {
   const { width, height, pixels: source } = image;
   const pixels = new Uint8Array(source.length);
   const isQueued = new Uint8Array(source.length);
@@ -56,8 +59,12 @@ export function fillHoles(image: GreyImage): GreyImage {
     queues[pixels[index]].push(index);
   };
 
-  for (let x = 0; x < width; x++) [x, source.length - 1 - x].forEach(enqueuePixel);
-  for (let y = 0; y < height; y++) [y * width, (y + 1) * width - 1].forEach(enqueuePixel);
+  for (let y = 0; y < height; y++) {
+    const isMarginRow = y < margin || y >= height - margin;
+    for (let x = 0; x < width; x++) {
+      if (isMarginRow || x < margin || x >= width - margin) enqueuePixel(y * width + x);
+    }
+  }
   for (; floodLevel < queues.length; floodLevel++) {
     const queue = queues[floodLevel];
     for (let next = 0; next < queue.length; next++)

@@ -59,15 +59,17 @@ function createInterpolationTable(
 }
 
 function interpolateWidth(image: GreyImage, width: number, scale: number): GreyImage {
-  const { height, pixels: source } = image;
+  const { width: stride, height, pixels: source } = image;
+  const end = source.length;
   const { lowIndices, highIndices, weights } = createInterpolationTable(image.width, width, scale);
   const pixels = new Uint8Array(width * height);
-  for (let y = 0, index = 0; y < height; y++) {
-    const rowOffset = y * image.width;
-    for (let x = 0; x < width; x++) {
-      const low = source[rowOffset + lowIndices[x]];
-      const high = source[rowOffset + highIndices[x]];
-      pixels[index++] = low + (((high - low) * weights[x] + 128) >> 8);
+  // Column by column, so that the table is read once a column and not once a pixel.
+  for (let x = 0; x < width; x++) {
+    const weight = weights[x];
+    const gap = highIndices[x] - lowIndices[x];
+    for (let offset = lowIndices[x], index = x; offset < end; offset += stride, index += width) {
+      const low = source[offset];
+      pixels[index] = low + (((source[offset + gap] - low) * weight + 128) >> 8);
     }
   }
   return { width, height, pixels };

@@ -36,7 +36,7 @@ function traceRay(photo: RgbaImage, start: Point, direction: Point, maxLength: n
 }
 
 function getLightness({ pixels }: RgbaImage, offset: number): number {
-  return pixels[offset + 1];
+  return pixels[offset] + pixels[offset + 1] + pixels[offset + 2];
 }
 
 function getTint({ pixels }: RgbaImage, offset: number): number {

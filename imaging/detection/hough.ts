@@ -1,5 +1,5 @@
 import type { EdgeMap, EdgePoint } from './edges';
-import { type Line, fitLine, getSignedDistance, reverseLine } from './line';
+import { type Line, fitLine, reverseLine } from './line';
 
 /** Two degrees a bin, over a full turn because an edge has a paper side. */
 const ANGLE_COUNT = 180;
@@ -85,11 +85,14 @@ function findPeaks({ votes, offsetCount }: Accumulator): Line[] {
 }
 
 function findInliers(pointsByAngle: EdgePoint[][], line: Line): EdgePoint[] {
+  const { normalX, normalY, offset } = line;
   const angleBin = getAngleBin(line);
   const inliers: EdgePoint[] = [];
   for (let spread = -INLIER_SPREAD; spread <= INLIER_SPREAD; spread++) {
-    for (const point of pointsByAngle[wrapAngleBin(angleBin + spread)]) {
-      const distance = getSignedDistance(line, point);
+    const points = pointsByAngle[wrapAngleBin(angleBin + spread)];
+    for (let index = 0, count = points.length; index < count; index++) {
+      const point = points[index];
+      const distance = point.x * normalX + point.y * normalY - offset;
       if (distance < INLIER_DISTANCE && distance > -INLIER_DISTANCE) inliers.push(point);
     }
   }

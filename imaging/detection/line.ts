@@ -1,15 +1,10 @@
 import type { Point } from '../quad';
 
-/** The points at which `x * normalX + y * normalY` equals `offset`. The normal points to the paper. */
+/** The points where `x * normalX + y * normalY` is `offset`. The normal points to the paper. */
 export interface Line {
   normalX: number;
   normalY: number;
   offset: number;
-}
-
-/** Positive on the paper's side of `line`. */
-export function getSignedDistance(line: Line, point: Point): number {
-  return point.x * line.normalX + point.y * line.normalY - line.offset;
 }
 
 /** The coordinate of `point` along `line`. It increases clockwise around the page. */
