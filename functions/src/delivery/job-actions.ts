@@ -6,6 +6,7 @@ import { isCancellableStatus, isInCallStatus } from '@/domain/models/delivery';
 
 import { type AccountRecord, requireAccount } from '../accounts/account-record';
 import type { ServerContext } from '../platform/server-context';
+import { requireJob } from './job-reads';
 import {
   type DeliveryRecord,
   type Job,
@@ -15,7 +16,7 @@ import {
   replaceDeliveries,
   transitionDelivery,
 } from './job-records';
-import { changeJob, requireJob } from './job-store';
+import { changeJob } from './job-store';
 import { assertCanSend, chargeSending } from './send-permission';
 
 /** Without `deliveryId`, the target is every recipient. */

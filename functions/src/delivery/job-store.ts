@@ -1,35 +1,40 @@
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { type Firestore, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import pLimit, { type LimitFunction } from 'p-limit';
 
+import { ApiError } from '@/domain/api/errors';
 import type { DeliveryEvent } from '@/domain/delivery/delivery-state';
 
-import { type EntryRecord, createFaxNotFoundError, getEntryRef } from '../archive/entry-record';
 import type { ServerContext } from '../platform/server-context';
 import { runJobEffects } from './job-effects';
+import { type StoredJob, readJob } from './job-reads';
 import {
   type DeliveryRecord,
   type Job,
   type JobKey,
   type OutgoingFaxRecord,
-  getDeliveryKey,
-  getDeliveryRef,
-  getOutgoingFaxRef,
+  findDelivery,
   replaceDeliveries,
   transitionDelivery,
 } from './job-records';
-import { isVisibleChange, writeJobChange } from './job-writes';
+import { type JobChange, isVisibleChange, listDeliveryChanges, writeJobChange } from './job-writes';
 
-export interface StoredJob {
-  job: Job | null;
-  /** Exists without a job for a received fax or a purged one. */
-  entry: EntryRecord | null;
-}
+/** A null `after` writes nothing. */
+type OptionalChange<Result extends Job | null> = Omit<JobChange, 'after'> & { after: Result };
+
+/** Another writer changed the job, or took the line or the number, after it was read. */
+const CONFLICT_CODES: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS];
+/** Each conflict means that another writer committed, and a job has at most 20 deliveries. */
+const MAX_CONFLICT_COUNT = 30;
+const BACKOFF_STEP_MS = 20;
 
 const mutexesByContext = new WeakMap<ServerContext, Map<string, LimitFunction>>();
 
 /**
- * Conflicting transactions abort and back off for a second or more, so one instance runs an
- * account's transactions in sequence. Correctness across instances rests on Firestore alone.
+ * One instance commits an account's changes in sequence, which saves conflicts. Correctness across
+ * instances rests on Firestore alone.
  */
 async function runWithAccountMutex<Result>(
   context: ServerContext,
@@ -46,107 +51,86 @@ async function runWithAccountMutex<Result>(
   );
 }
 
-/** Reads two records of different types in one round trip. */
-async function readRecordPair<First, Second>(
-  transaction: Transaction,
-  firstRef: DocumentReference<First>,
-  secondRef: DocumentReference<Second>,
-): Promise<[First | undefined, Second | undefined]> {
-  const [first, second] = await transaction.getAll<unknown, object>(firstRef, secondRef);
-  return [first.data() as First | undefined, second.data() as Second | undefined];
-}
-
-async function readDeliveries(
-  firestore: Firestore,
-  transaction: Transaction,
-  { accountId, deliveryIds }: OutgoingFaxRecord,
-): Promise<DeliveryRecord[]> {
-  const snapshots = await transaction.getAll(
-    ...deliveryIds.map((deliveryId) => getDeliveryRef(firestore, { accountId, deliveryId })),
-  );
-  // Records are missing only while a deleted account is being purged.
-  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
-}
-
-export async function readJob(
-  firestore: Firestore,
-  transaction: Transaction,
-  key: JobKey,
-): Promise<StoredJob> {
-  const [fax, entry = null] = await readRecordPair(
-    transaction,
-    getOutgoingFaxRef(firestore, key),
-    getEntryRef(firestore, key.accountId, key.faxId),
-  );
-  if (!fax || !entry) return { job: null, entry };
-  return { job: { fax, deliveries: await readDeliveries(firestore, transaction, fax) }, entry };
-}
-
-/** Throws `not_found` unless the job exists and is not deleted. */
-export function requireJob(
-  { job, entry }: StoredJob,
-  faxId: string,
-): { job: Job; entry: EntryRecord } {
-  if (!job || !entry || entry.deleted) throw createFaxNotFoundError(faxId);
-  return { job, entry };
+async function retryOnConflict<Result>(commit: () => Promise<Result>): Promise<Result> {
+  for (let conflictCount = 1; conflictCount <= MAX_CONFLICT_COUNT; conflictCount++) {
+    try {
+      return await commit();
+    } catch (error) {
+      if (!CONFLICT_CODES.includes((error as { code?: unknown }).code)) throw error;
+      await sleep(randomInt(conflictCount * BACKOFF_STEP_MS));
+    }
+  }
+  throw new ApiError('server_busy', `The job's commit conflicted ${MAX_CONFLICT_COUNT} times`);
 }
 
 /**
- * Stores a change in one transaction with its attempts, lines and archive entry, then enqueues the
- * wake-ups that follow. A null `after` writes nothing.
+ * Takes no locks: the deliveries of one job change together, and transactions that all lock the job
+ * and then write it deadlock. The writes carry preconditions instead.
  */
+function readJobSnapshot(
+  firestore: Firestore,
+  key: JobKey,
+  deliveryIds?: string[],
+): Promise<StoredJob> {
+  return firestore.runTransaction(
+    (transaction) => readJob(firestore, transaction, key, deliveryIds),
+    { readOnly: true },
+  );
+}
+
+/** Commits a change with its attempts, lines and archive entry, then enqueues its wake-ups. */
 async function commitJobChange<Result extends Job | null>(
   context: ServerContext,
   accountId: string,
-  computeChange: (transaction: Transaction) => Promise<{ before: Job | null; after: Result }>,
+  computeChange: (transaction: Transaction) => Promise<OptionalChange<Result>>,
 ): Promise<Result> {
-  const { before, after } = await runWithAccountMutex(context, accountId, () =>
+  const commit = (): Promise<OptionalChange<Result>> =>
     context.firestore.runTransaction(async (transaction) => {
       const change = await computeChange(transaction);
       if (change.after) writeJobChange(context, transaction, { ...change, after: change.after });
       return change;
-    }),
+    });
+  const { after, ...stored } = await runWithAccountMutex(context, accountId, () =>
+    retryOnConflict(commit),
   );
-  if (after) await runJobEffects(context, { before, after });
+  if (after) await runJobEffects(context, { ...stored, after });
   return after;
 }
 
-/** Reads a job, and stores the version that `computeJob` returns. */
+/** Reads a job, and stores the version that `computeJob` returns. `computeJob` may run again. */
 export function changeJob<Result extends Job | null>(
   context: ServerContext,
   key: JobKey,
   computeJob: (stored: StoredJob, transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
   return commitJobChange(context, key.accountId, async (transaction) => {
-    const stored = await readJob(context.firestore, transaction, key);
-    return { before: stored.job, after: await computeJob(stored, transaction) };
+    const stored = await readJobSnapshot(context.firestore, key);
+    const after = await computeJob(stored, transaction);
+    return { before: stored.job, after, updateTimes: stored.updateTimes };
   });
 }
 
-/** Applies `event` to the current version of a delivery. Returns its fax, if that still exists. */
+/** Applies `event` to the current version of a delivery. Returns its fax, if both still exist. */
 export async function commitDeliveryEvent(
   context: ServerContext,
   delivery: DeliveryRecord,
   event: DeliveryEvent,
 ): Promise<OutgoingFaxRecord | undefined> {
-  const { firestore, clock } = context;
-  const job = await commitJobChange(context, delivery.accountId, async (transaction) => {
-    const [fax, stored] = await readRecordPair(
-      transaction,
-      getOutgoingFaxRef(firestore, delivery),
-      getDeliveryRef(firestore, getDeliveryKey(delivery)),
-    );
-    if (!fax || !stored) return { before: null, after: null };
+  async function computeChange(deliveryIds?: string[]): Promise<OptionalChange<Job | null>> {
+    const { job, updateTimes } = await readJobSnapshot(context.firestore, delivery, deliveryIds);
+    const stored = findDelivery(job, delivery.id);
+    if (!job || !stored) return { before: job, after: null, updateTimes };
+    const changed = transitionDelivery(stored, event, job.fax, context.clock.now());
+    return { before: job, after: replaceDeliveries(job, [changed]), updateTimes };
+  }
 
-    const changed = transitionDelivery(stored, event, fax, clock.now());
+  const changedJob = await commitJobChange(context, delivery.accountId, async () => {
     // Only the entry's summary needs the other deliveries, and most polls leave the entry alone.
-    const needsSiblings =
-      fax.deliveryIds.length > 1 && isVisibleChange({ before: stored, after: changed });
-    const deliveries = needsSiblings ? await readDeliveries(firestore, transaction, fax) : [stored];
-    return {
-      before: { fax, deliveries },
-      after: replaceDeliveries({ fax, deliveries }, [changed]),
-    };
+    const change = await computeChange([delivery.id]);
+    const { after } = change;
+    if (!after || after.fax.deliveryIds.length === 1) return change;
+    const isEntryChanged = listDeliveryChanges({ ...change, after }).some(isVisibleChange);
+    return isEntryChanged ? computeChange() : change;
   });
-  return job?.fax;
+  return changedJob?.fax;
 }

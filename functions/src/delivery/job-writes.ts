@@ -9,6 +9,7 @@ import { type Attempt, deliverySchema, isFinalStatus } from '@/domain/models/del
 import { createEntry, getEntryRef, updateEntry } from '../archive/entry-record';
 import { SCHEMA_VERSION } from '../platform/account-scope';
 import type { ServerContext } from '../platform/server-context';
+import type { StoredJob } from './job-reads';
 import {
   type DeliveryRecord,
   type Job,
@@ -23,6 +24,8 @@ import { releaseLine } from './lines';
 export interface JobChange {
   before: Job | null;
   after: Job;
+  /** The preconditions of the writes. */
+  updateTimes?: StoredJob['updateTimes'];
 }
 
 export interface DeliveryChange {
@@ -52,9 +55,13 @@ function writeDelivery(
   firestore: Firestore,
   transaction: Transaction,
   change: DeliveryChange,
+  updateTimes: JobChange['updateTimes'],
 ): void {
   const { accountId, faxId, toNumber, lastAttempt, lineId } = change.after;
-  transaction.set(getDeliveryRef(firestore, getDeliveryKey(change.after)), change.after);
+  const deliveryRef = getDeliveryRef(firestore, getDeliveryKey(change.after));
+  const lastUpdateTime = updateTimes?.get(deliveryRef.path);
+  if (lastUpdateTime) transaction.update(deliveryRef, { ...change.after }, { lastUpdateTime });
+  else transaction.set(deliveryRef, change.after);
 
   if (lastAttempt && !isDeepStrictEqual(lastAttempt, change.before?.lastAttempt)) {
     const attemptRef = getAttemptCollection(firestore, accountId).doc(lastAttempt.id);
@@ -69,7 +76,7 @@ function writeDelivery(
 function writeEntry(
   { firestore, clock }: ServerContext,
   transaction: Transaction,
-  { before, after: { fax, deliveries } }: JobChange,
+  { before, after: { fax, deliveries }, updateTimes }: JobChange,
 ): void {
   const entryRef = getEntryRef(firestore, fax.accountId, fax.id);
   const summary = summarizeJob(deliveries);
@@ -82,12 +89,20 @@ function writeEntry(
     // Nothing changes a failed job until it is resent, so this never overwrites the owner's mark.
     read: summary.status !== 'failed',
   };
-  if (before) updateEntry(transaction, entryRef, fields);
-  else
+  const lastUpdateTime = updateTimes?.get(entryRef.path);
+  if (lastUpdateTime) transaction.update(entryRef, { id: fax.id }, { lastUpdateTime });
+  if (before) {
+    updateEntry(transaction, entryRef, fields);
+  } else {
     createEntry(transaction, entryRef, { ...fields, direction: 'sent', createdAt: fax.createdAt });
+  }
 }
 
-/** Writes the records that differ between the two versions of a job, and its archive entry. */
+/**
+ * Writes the records that differ between the two versions of a job, and its archive entry. The
+ * commit fails if one of those deliveries, or the entry, has been written since it was read. Every
+ * visible change writes the entry, so visible changes to one job are totally ordered.
+ */
 export function writeJobChange(
   context: ServerContext,
   transaction: Transaction,
@@ -105,8 +120,10 @@ export function writeJobChange(
     if (isRemoved) transaction.delete(getDeliveryRef(firestore, getDeliveryKey(delivery)));
   }
   const deliveryChanges = listDeliveryChanges(change);
-  for (const deliveryChange of deliveryChanges)
-    writeDelivery(firestore, transaction, deliveryChange);
-  if (isFaxChanged || deliveryChanges.some(isVisibleChange))
+  for (const deliveryChange of deliveryChanges) {
+    writeDelivery(firestore, transaction, deliveryChange, change.updateTimes);
+  }
+  if (isFaxChanged || deliveryChanges.some(isVisibleChange)) {
     writeEntry(context, transaction, change);
+  }
 }

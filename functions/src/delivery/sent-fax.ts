@@ -3,8 +3,8 @@ import { type SentFax, sentFaxSchema } from '@/domain/models/fax';
 import { convertToEntry } from '../archive/entry-record';
 import { readDocument } from '../documents/documents';
 import type { ServerContext } from '../platform/server-context';
+import { readJob, requireJob } from './job-reads';
 import { queryJobAttempts } from './job-records';
-import { readJob, requireJob } from './job-store';
 
 /** Returns one consistent snapshot of a job. Throws `not_found` for a missing or deleted one. */
 export async function readSentFax(

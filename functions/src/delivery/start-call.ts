@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import {
   type DeliveryEvent,
@@ -24,8 +24,6 @@ import {
 import { changeJob } from './job-store';
 import { acquireLine, findFreeLineId, isNumberInCall } from './lines';
 import { getRefusalReason } from './send-permission';
-
-const MAX_CLAIM_COUNT = 8;
 
 interface ClaimRequest {
   attemptId: string;
@@ -77,30 +75,17 @@ async function claimDelivery(
   return { ...applyEvent({ type: 'claimed', attemptId }), lineId };
 }
 
-/** Starts over when another call takes the line or the number before the commit. */
-async function commitClaim(
+function commitClaim(
   context: ServerContext,
   delivery: DeliveryRecord,
   request: ClaimRequest,
 ): Promise<Job | null> {
-  for (let claimCount = 1; ; claimCount++) {
-    try {
-      return await changeJob(context, delivery, async ({ job }, transaction) => {
-        const stored = findDelivery(job, delivery.id);
-        if (!job || !stored) return null;
-        const claimed = await claimDelivery(
-          context,
-          transaction,
-          { stored, fax: job.fax },
-          request,
-        );
-        return replaceDeliveries(job, [claimed]);
-      });
-    } catch (error) {
-      const isCollision = (error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS;
-      if (!isCollision || claimCount === MAX_CLAIM_COUNT) throw error;
-    }
-  }
+  return changeJob(context, delivery, async ({ job }, transaction) => {
+    const stored = findDelivery(job, delivery.id);
+    if (!job || !stored) return null;
+    const claimed = await claimDelivery(context, transaction, { stored, fax: job.fax }, request);
+    return replaceDeliveries(job, [claimed]);
+  });
 }
 
 /** Starts a due delivery's call. The attempt is committed before the carrier hears of it. */

@@ -13,8 +13,9 @@ import { prepareDocument, releaseDocument } from '../documents/documents';
 import { SCHEMA_VERSION } from '../platform/account-scope';
 import type { ServerContext } from '../platform/server-context';
 import { assertJobScheduled } from './job-actions';
+import { requireJob } from './job-reads';
 import { type DeliveryRecord, type Job, hashValue } from './job-records';
-import { changeJob, requireJob } from './job-store';
+import { changeJob } from './job-store';
 import { assertCanSend, chargeSending } from './send-permission';
 
 /** Returns the distinct E.164 numbers. Each recipient must be exactly one number. */

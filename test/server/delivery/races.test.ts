@@ -71,6 +71,30 @@ test('concurrent claims for one number start one call', async () => {
   expect(server.carrier.calls).toHaveLength(1);
 });
 
+test("instances that end one job's calls at once leave a correct entry", async () => {
+  const faxId = await sender.submitFax({ recipients: [getOkNumber(1), getOkNumber(2)] });
+  await server.advanceTime(0);
+  server.clock.advanceBy(HOUR_MS);
+  await handleWakeUpsOnSeparateInstances(5);
+  const { entry } = await sender.getFax(faxId);
+  expect(entry).toMatchObject({ status: 'delivered', deliveredCount: 2 });
+});
+
+test('a cancel that commits after a claim has read the job prevents the call', async () => {
+  const faxId = await sender.submitFax();
+  const { firestore } = server.context;
+  const getAll = firestore.getAll.bind(firestore);
+  // A claim looks for a free line between its read of the job and its commit.
+  jest.spyOn(firestore, 'getAll').mockImplementation(async (...refs) => {
+    const isLineRead = 'path' in refs[0] && refs[0].path.startsWith('lines/');
+    if (isLineRead) await sender.call('cancelJob', { faxId });
+    return getAll(...refs);
+  });
+  await handleWakeUpsOnSeparateInstances();
+  expect((await sender.getFax(faxId)).entry.status).toBe('cancelled');
+  expect(server.carrier.calls).toHaveLength(0);
+});
+
 test('a cancel that races the send has one winner, and the response says which', async () => {
   const result = await raceScheduledSend((faxId) => sender.call('cancelJob', { faxId }));
   expect([{ outcome: 'accepted', dialledNumbers: [] }, SEND_WON]).toContainEqual(result);
