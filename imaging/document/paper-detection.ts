@@ -7,14 +7,17 @@ const PIXEL_STEP = 2;
 /** A tile whose levels differ by less than this fraction of its lightest has no detail. */
 const MIN_RELATIVE_CONTRAST = 0.15;
 const MIN_CONTRAST = 16;
+/** Ink is darker than its paper by at least this fraction. */
+const MIN_INK_CONTRAST = 0.25;
 /** In print, the median lies in this top fraction of the range from ink to paper. */
 const MAX_MEDIAN_DEPTH = 0.25;
 /** Paper changes brightness by less than this fraction from one tile to the next. */
 const MAX_PAPER_VARIATION = 0.06;
 /** Of the tiles with detail. It is low because a desk or a carpet has detail too. */
 const MIN_PRINT_SHARE = 1 / 6;
-/** With detail in fewer tiles than this, the image is blank paper, a shadow or a gradient. */
-const MIN_DETAIL_SHARE = 0.05;
+/** Blank paper has no detail to judge by, but no part of it is darker than this. */
+const MIN_BLANK_PAPER_LEVEL = 128;
+const MAX_BLANK_DETAIL_SHARE = 0.02;
 
 interface TileLevels {
   dark: number;
@@ -43,6 +46,7 @@ function hasDetail({ dark, light }: TileLevels): boolean {
 
 function isPrint({ dark, median, light }: TileLevels, neighbours: TileLevels[]): boolean {
   return (
+    light - dark >= light * MIN_INK_CONTRAST &&
     light - median <= (light - dark) * MAX_MEDIAN_DEPTH &&
     neighbours.every(
       (neighbour) => Math.abs(neighbour.light - light) <= light * MAX_PAPER_VARIATION,
@@ -72,6 +76,8 @@ export function isPhotoOfPaper(image: GreyImage): boolean {
       if (isPrint(tile, neighbours)) printCount++;
     }
   }
-  const isFeatureless = detailCount < tiles.length * columnCount * MIN_DETAIL_SHARE;
-  return isFeatureless || printCount > detailCount * MIN_PRINT_SHARE;
+  const isBlankPaper =
+    detailCount <= tiles.length * columnCount * MAX_BLANK_DETAIL_SHARE &&
+    tiles.flat().every((tile) => tile.median >= MIN_BLANK_PAPER_LEVEL);
+  return isBlankPaper || printCount > detailCount * MIN_PRINT_SHARE;
 }

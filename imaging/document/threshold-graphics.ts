@@ -1,4 +1,5 @@
 import { BLACK, type GreyImage, WHITE, createGreyImage } from '../image';
+import { isInsidePaleStroke } from './pale-strokes';
 import { RunScanner } from './runs';
 
 export const MAX_CERTAIN_INK_LEVEL = 48;
@@ -15,6 +16,9 @@ const THRESHOLD_POSITION = 132;
  * Group 4 codes an edge that does not move in one bit.
  */
 const HYSTERESIS = 48;
+/** A longer run of one level is a tint or a rule, not a part of a letter. */
+const MAX_LETTER_RUN_LENGTH = 64;
+const NO_EDGE = -1;
 
 export interface ThresholdOptions {
   /** A uniform area of about this level gets the opposite of its usual colour. */
@@ -41,13 +45,12 @@ function getGreater(first: number, second: number): number {
   return first - ((first - second) & ((first - second) >> 31));
 }
 
-/** Compares a mid-tone pixel with its neighbours up to two pixels away in each direction. */
-function thresholdPixel(
+/** Returns the colour of a pixel that has an edge within two pixels of it, or else NO_EDGE. */
+function thresholdEdgePixel(
   pixels: Uint8Array,
   index: number,
   width: number,
   colourAbove: number,
-  areaColour: number,
 ): number {
   const level = pixels[index];
   const left = pixels[index - 1];
@@ -58,15 +61,6 @@ function thresholdPixel(
   const farRight = pixels[index + 2];
   const farAbove = pixels[index - 2 * width];
   const farBelow = pixels[index + 2 * width];
-  if (
-    farLeft === level &&
-    farRight === level &&
-    farAbove === level &&
-    farBelow === level &&
-    left === level &&
-    above === level
-  )
-    return areaColour;
 
   const nearMin = getLesser(getLesser(left, right), getLesser(above, below));
   const farMin = getLesser(getLesser(farLeft, farRight), getLesser(farAbove, farBelow));
@@ -74,7 +68,7 @@ function thresholdPixel(
   const farMax = getGreater(getGreater(farLeft, farRight), getGreater(farAbove, farBelow));
   const min = getLesser(level, getLesser(nearMin, farMin));
   const contrast = getGreater(level, getGreater(nearMax, farMax)) - min;
-  if (contrast < MIN_EDGE_CONTRAST) return areaColour;
+  if (contrast < MIN_EDGE_CONTRAST) return NO_EDGE;
 
   // Across a horizontal edge, hysteresis would only shift the edge down and thin the stroke.
   const verticalChange = Math.abs(above - level) + Math.abs(below - level);
@@ -82,6 +76,31 @@ function thresholdPixel(
   const hysteresis = verticalChange > 2 * horizontalChange ? 0 : HYSTERESIS;
   const position = THRESHOLD_POSITION + (colourAbove === BLACK ? hysteresis : -hysteresis);
   return 256 * (level - min) < contrast * position ? BLACK : WHITE;
+}
+
+/** Colours the mid-tone pixels from `startIndex` up to `endIndex`, which all have one level. */
+function thresholdRun(
+  image: GreyImage,
+  colours: Uint8Array,
+  startIndex: number,
+  endIndex: number,
+  areaColour: number,
+): void {
+  const { width, pixels } = image;
+  const twoRows = 2 * width;
+  const isLongRun = endIndex - startIndex > MAX_LETTER_RUN_LENGTH;
+  for (let index = startIndex; index < endIndex; index++) {
+    colours[index] = areaColour;
+    if (index < twoRows || index >= pixels.length - twoRows) continue;
+    const isTintAbove = isLongRun && pixels[index - twoRows] === pixels[index];
+    const isTintBelow = isLongRun && pixels[index + twoRows] === pixels[index];
+    if (isTintAbove && isTintBelow && index >= startIndex + 2 && index < endIndex - 2) continue;
+
+    const edgeColour = thresholdEdgePixel(pixels, index, width, colours[index - width]);
+    if (edgeColour !== NO_EDGE) colours[index] = edgeColour;
+    else if (!isTintAbove && !isTintBelow && isInsidePaleStroke(image, index))
+      colours[index] = BLACK;
+  }
 }
 
 /**
@@ -92,27 +111,22 @@ export function thresholdGraphics(
   image: GreyImage,
   { invertedLevel, output = createGreyImage(image) }: ThresholdOptions = {},
 ): GreyImage {
-  const { width, pixels } = image;
+  const { pixels } = image;
   const colours = output.pixels.fill(WHITE);
   const areaColours = createAreaColours(invertedLevel);
   const scanner = new RunScanner(pixels);
   const pixelCount = pixels.length;
-  const borderLength = 2 * width;
 
   let index = 0;
   while (index < pixelCount) {
     const level = pixels[index];
-    if (level === WHITE) {
-      index = scanner.findRunEnd(WHITE, index + 1, pixelCount);
-      continue;
+    const runEnd = scanner.findRunEnd(level, index + 1, pixelCount);
+    if (level <= MAX_CERTAIN_INK_LEVEL) {
+      while (index < runEnd) colours[index++] = BLACK;
+    } else if (level < MIN_CERTAIN_PAPER_LEVEL) {
+      thresholdRun(image, colours, index, runEnd, areaColours[level]);
     }
-    const isMidTone = level > MAX_CERTAIN_INK_LEVEL && level < MIN_CERTAIN_PAPER_LEVEL;
-    const hasNeighbours = index >= borderLength && index < pixelCount - borderLength;
-    colours[index] =
-      isMidTone && hasNeighbours
-        ? thresholdPixel(pixels, index, width, colours[index - width], areaColours[level])
-        : areaColours[level];
-    index++;
+    index = runEnd;
   }
   return output;
 }

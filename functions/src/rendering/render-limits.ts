@@ -9,6 +9,8 @@ export const MAX_OVERLAY_PIXELS = 68_000_000;
 export const MAX_RECEIVED_PAGE_PIXELS = 60_000_000;
 /** More than a call can carry, and few enough to fit in one Firestore record. */
 export const MAX_RECEIVED_PAGE_COUNT = 2000;
+/** PDFium's memory for one file in one worker. An A4 colour scan at 600 dpi needs a third. */
+export const MAX_PDF_HEAP_BYTES = 384 * MEGABYTE;
 
 // The sum of these two timeouts stays below API_TIMEOUT_MS.
 /** A task that has not started by then is refused with `server_busy`. */

@@ -12,6 +12,8 @@ import type { TaskRequest, TaskResponse } from './worker';
 
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
+type Task = Omit<TaskRequest, 'startedAt'>;
+
 export interface WorkerPoolOptions {
   workerPath: string;
   workerCount: number;
@@ -20,7 +22,7 @@ export interface WorkerPoolOptions {
 
 export interface WorkerPool {
   /** Rejects with `server_busy` when no worker is free before `queueSignal` aborts. */
-  runTask(request: TaskRequest, queueSignal: AbortSignal): Promise<unknown>;
+  runTask(task: Task, queueSignal: AbortSignal): Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -43,30 +45,34 @@ export function createWorkerPool({
   // Tasks queue here and not in piscina, so that `taskTimeoutMs` excludes the wait.
   const limitConcurrency = pLimit(workerCount);
 
-  async function runWithTimeout(request: TaskRequest): Promise<unknown> {
+  async function runWithTimeout(task: Task): Promise<unknown> {
+    const startedAt = new Float64Array(new SharedArrayBuffer(Float64Array.BYTES_PER_ELEMENT));
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), taskTimeoutMs);
     try {
-      const response = await piscina.run(request, { signal: controller.signal });
+      const response = await piscina.run({ ...task, startedAt }, { signal: controller.signal });
       if ('result' in response) return response.result;
       const { code, message, details } = response.apiError;
       throw new ApiError(code, message, details);
     } catch (error) {
       if (!controller.signal.aborted) throw error;
-      throw new ApiError('render_timeout', `${request.name} exceeded ${taskTimeoutMs} ms`);
+      if (startedAt[0] === 0 || Date.now() - startedAt[0] < taskTimeoutMs / 2) {
+        throw new ApiError('server_busy', 'The render worker took too long to start');
+      }
+      throw new ApiError('render_timeout', `${task.name} exceeded ${taskTimeoutMs} ms`);
     } finally {
       clearTimeout(timer);
     }
   }
 
   return {
-    async runTask(request, queueSignal) {
+    async runTask(task, queueSignal) {
       if (limitConcurrency.pendingCount >= MAX_QUEUED_TASK_COUNT) {
         throw new ApiError('server_busy', `${MAX_QUEUED_TASK_COUNT} render tasks are queued`);
       }
       return limitConcurrency(() => {
         if (queueSignal.aborted) throw new ApiError('server_busy', 'No render worker became free');
-        return runWithTimeout(request);
+        return runWithTimeout(task);
       });
     },
     close: () => piscina.destroy(),

@@ -5,7 +5,7 @@ import { type GreyImage, WHITE, createGreyImage } from '@/imaging/image';
 
 import { FAX_PAGE_SIZE, getCentredPosition, planPlacement } from '../page-layout';
 import type { SourceFile } from '../source-file';
-import { type OpenPdf, readPdf } from './pdfium';
+import { type OpenPdf, readPdf } from './pdf-document';
 
 const FPDF_BITMAP_GRAY = 1;
 const FPDF_ANNOT = 0x01;

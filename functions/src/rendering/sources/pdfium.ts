@@ -2,89 +2,35 @@ import { readFile } from 'node:fs/promises';
 
 import { type WrappedPdfiumModule, init } from '@embedpdf/pdfium';
 
-import { ApiError } from '@/domain/api/errors';
-import { MEGABYTE } from '@/domain/limits';
+import { MAX_PDF_HEAP_BYTES } from '../render-limits';
 
-import type { SourceFile } from '../source-file';
+/** The instance that throws this is unusable afterwards. */
+export class HeapLimitError extends Error {}
 
-const FPDF_ERR_PASSWORD = 4;
-const FPDF_ERR_SECURITY = 5;
-/** A WebAssembly heap never shrinks, so an instance that outgrows this is discarded. */
-const MAX_RETAINED_HEAP_BYTES = 128 * MEGABYTE;
-
-export interface OpenPdf {
-  library: WrappedPdfiumModule;
-  documentHandle: number;
-  formHandle: number;
+/** Throws instead of failing the allocation, after which PDFium would silently omit an image. */
+function limitHeapGrowth(imports: WebAssembly.Imports): WebAssembly.Imports {
+  const resizeHeap = imports.env.emscripten_resize_heap as (byteCount: number) => boolean;
+  const resizeHeapWithinLimit = (byteCount: number): boolean => {
+    if (byteCount >>> 0 > MAX_PDF_HEAP_BYTES) {
+      throw new HeapLimitError(`The PDF needs more than ${MAX_PDF_HEAP_BYTES} bytes of memory`);
+    }
+    return resizeHeap(byteCount);
+  };
+  return { ...imports, env: { ...imports.env, emscripten_resize_heap: resizeHeapWithinLimit } };
 }
 
-interface CachedPdf extends OpenPdf {
-  fileId: string;
-  close(): void;
-}
-
-let cachedLibrary: WrappedPdfiumModule | null = null;
-/** Stays open between tasks, so that a file's fonts are parsed once in each worker. */
-let cachedPdf: CachedPdf | null = null;
-
-async function loadLibrary(): Promise<WrappedPdfiumModule> {
-  const wasmFile = await readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm'));
-  const library = await init({ wasmBinary: new Uint8Array(wasmFile).buffer });
+/** Starts a PDFium instance with a heap of its own. */
+export async function loadPdfium(): Promise<WrappedPdfiumModule> {
+  const wasmModule = await WebAssembly.compile(
+    await readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
+  );
+  const library = await init({
+    instantiateWasm(imports, receiveInstance) {
+      const instance = new WebAssembly.Instance(wasmModule, limitHeapGrowth(imports));
+      receiveInstance(instance);
+      return instance.exports;
+    },
+  });
   library.PDFiumExt_Init();
   return library;
-}
-
-function openPdf(library: WrappedPdfiumModule, { id, bytes }: SourceFile): CachedPdf {
-  const { malloc, free } = library.pdfium.wasmExports;
-  const bytesPointer = malloc(bytes.length);
-  library.pdfium.HEAPU8.set(bytes, bytesPointer);
-  const documentHandle = library.FPDF_LoadMemDocument(bytesPointer, bytes.length, '');
-  if (!documentHandle) {
-    const errorCode = library.FPDF_GetLastError();
-    free(bytesPointer);
-    throw errorCode === FPDF_ERR_PASSWORD || errorCode === FPDF_ERR_SECURITY
-      ? new ApiError('file_password_protected', 'The PDF needs a password')
-      : new ApiError('file_damaged', `PDFium could not open the file: error ${errorCode}`);
-  }
-  // Without a form environment, PDFium omits field values that have no appearance stream.
-  const formInfoPointer = library.PDFiumExt_OpenFormFillInfo();
-  const formHandle = library.PDFiumExt_InitFormFillEnvironment(documentHandle, formInfoPointer);
-  return {
-    library,
-    documentHandle,
-    formHandle,
-    fileId: id,
-    close() {
-      library.PDFiumExt_ExitFormFillEnvironment(formHandle);
-      library.PDFiumExt_CloseFormFillInfo(formInfoPointer);
-      library.FPDF_CloseDocument(documentHandle);
-      free(bytesPointer);
-    },
-  };
-}
-
-/** Opens `file` and passes it to `read`. A worker makes one such call at a time. */
-export async function readPdf<Result>(
-  file: SourceFile,
-  read: (pdf: OpenPdf) => Result,
-): Promise<Result> {
-  const library = (cachedLibrary ??= await loadLibrary());
-  let isHeapIntact = true;
-  try {
-    if (cachedPdf?.fileId !== file.id) {
-      cachedPdf?.close();
-      cachedPdf = null;
-    }
-    cachedPdf ??= openPdf(library, file);
-    return read(cachedPdf);
-  } catch (error) {
-    if (error instanceof ApiError) throw error;
-    isHeapIntact = false;
-    throw new ApiError('file_damaged', `PDFium aborted: ${String(error)}`);
-  } finally {
-    if (!isHeapIntact || library.pdfium.HEAPU8.length > MAX_RETAINED_HEAP_BYTES) {
-      cachedLibrary = null;
-      cachedPdf = null;
-    }
-  }
 }

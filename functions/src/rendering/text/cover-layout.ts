@@ -1,10 +1,9 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
-
 import type { Language } from '@/domain/models/primitives';
 import { type GreyImage } from '@/imaging/image';
 import { fitSize } from '@/imaging/resize';
 
 import { resampleImage } from '../sharp-images';
+import { formatNumber } from './format-number';
 import {
   BODY_HEIGHT,
   BODY_WIDTH,
@@ -51,12 +50,6 @@ const MESSAGE_SIZES_PT = [13, 11, 9];
 /** More lines than this fit at none of the sizes. */
 const MAX_MESSAGE_LINE_COUNT = 40;
 const MAX_SENDER_NAME_LENGTH = 120;
-
-/** Keeps the groups of digits on one line and in left-to-right order. */
-function formatNumber(number: string): string {
-  const formatted = parsePhoneNumberFromString(number)?.formatInternational() ?? number;
-  return `\u2066${formatted.replaceAll(' ', '\u00a0')}\u2069`;
-}
 
 function listRows(cover: Cover): LabelledRow[] {
   const labels = LABELS[cover.language];
