@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useSession } from '@/contexts/session-context';
+import { addRotations } from '@/domain/draft/page-changes';
 import type { Rotation } from '@/domain/models/primitives';
 import { readFaxRotation, writeFaxRotation } from '@/services/archive/fax-rotation';
 import { ignoreError } from '@/utils/ignore-error';
@@ -22,7 +23,7 @@ export function useFaxRotation(faxId: string): FaxRotation {
   });
 
   function rotateClockwise(): void {
-    const nextRotation = ((rotation + 90) % 360) as Rotation;
+    const nextRotation = addRotations(rotation, 90);
     queryClient.setQueryData(queryKey, nextRotation);
     writeFaxRotation(values, faxId, nextRotation).catch(ignoreError);
   }

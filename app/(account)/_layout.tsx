@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Stack } from 'expo-router';
-
 import { DraftProvider } from '@/components/compose/draft-provider';
 import { NotificationHost } from '@/components/notifications/notification-host';
 import { AccountGate } from '@/components/shell/account-gate';
+import { ScreenStack } from '@/components/shell/screen-stack';
 import { SignInRedirect } from '@/components/shell/sign-in-redirect';
 import { ArchiveProvider } from '@/contexts/archive-context';
 import { SessionProvider } from '@/contexts/session-context';
@@ -26,7 +25,7 @@ export default function AccountLayout(): ReactNode {
       <AccountGate>
         <ArchiveProvider>
           <DraftProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <ScreenStack />
             <NotificationHost />
           </DraftProvider>
         </ArchiveProvider>

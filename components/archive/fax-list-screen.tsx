@@ -94,7 +94,7 @@ export function FaxListScreen({ tab, header }: Pick<FaxListProps, 'tab' | 'heade
           <Banner
             isFullWidth
             icon="cloud-off"
-            title={t('archive.offline.title')}
+            title={t('job.offline')}
             message={t(isFiltered ? 'archive.offline.filtered' : 'archive.offline.unfiltered')}
           />
         )}

@@ -130,7 +130,7 @@ const useStyles = createThemedStyles((colors) =>
     },
     selectedRow: { backgroundColor: colors.mossTint },
     thumbnail: { width: THUMBNAIL_WIDTH, alignSelf: 'flex-start' },
-    texts: { flex: 1, justifyContent: 'center', gap: 2 },
+    texts: { flex: 1, justifyContent: 'center', gap: SPACE.xxs },
     line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
     note: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
     fill: { flex: 1 },

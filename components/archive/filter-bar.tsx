@@ -139,6 +139,6 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...CONTENT_COLUMN_STYLE, paddingTop: SPACE.xs },
+  bar: { ...CONTENT_COLUMN_STYLE, paddingTop: SPACE.xs, paddingBottom: SPACE.xxs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
 });

@@ -29,11 +29,13 @@ export function ListDetailLayout({ children }: PropsWithChildren): ReactNode {
   const endEdge = direction === 'rtl' ? 'left' : 'right';
   return (
     <View style={styles.panes}>
-      <View style={isWide ? styles.listPane : [styles.fill, hasSelection && styles.hidden]}>
-        <SafeEdgesContext value={isWide ? ['top', 'bottom'] : tabEdges}>
-          {children}
-        </SafeEdgesContext>
-      </View>
+      {(isWide || !hasSelection) && (
+        <View style={isWide ? styles.listPane : styles.fill}>
+          <SafeEdgesContext value={isWide ? ['top', 'bottom'] : tabEdges}>
+            {children}
+          </SafeEdgesContext>
+        </View>
+      )}
       <View style={isWide || hasSelection ? styles.fill : styles.hidden}>
         <SafeEdgesContext value={isWide ? ['top', 'bottom', endEdge] : tabEdges}>
           <Slot />

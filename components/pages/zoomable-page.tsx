@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/layout';
 import { useLocale } from '@/contexts/locale-context';
 import { FAX_PAGE_ASPECT_RATIO } from '@/domain/fax-page';
 import type { Rotation } from '@/domain/models/primitives';
-import type { Size } from '@/imaging/image';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { fitSize } from '@/imaging/resize';
 
 import { PageImage } from './page-image';
@@ -37,7 +37,8 @@ export function ZoomablePage({
   onPageStep,
 }: ZoomablePageProps): ReactNode {
   const { t } = useLocale();
-  const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
+  const [measuredSize, handleLayout] = useLayoutSize();
+  const viewport = measuredSize ?? { width: 0, height: 0 };
   const zoom = useSharedValue(FITTED_ZOOM);
 
   const isSideways = rotation % 180 !== 0;
@@ -65,9 +66,7 @@ export function ZoomablePage({
       role="group"
       aria-label={t('viewer.zoomArea')}
       tabIndex={0}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setViewport({ width: layout.width, height: layout.height })
-      }
+      onLayout={handleLayout}
       style={styles.viewport}
     >
       <GestureDetector gesture={gesture}>

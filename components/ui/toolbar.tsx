@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { DISABLED_OPACITY, RADIUS, SPACE } from '@/constants/layout';
+import { useColors } from '@/contexts/color-scheme-context';
 
 import { IconCircle, type IconName } from './icon';
 import { Text } from './text';
@@ -14,6 +15,9 @@ export interface ToolbarAction {
   label: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  accessibilityLabel?: string;
   onPress(): void;
 }
 
@@ -24,22 +28,30 @@ interface ToolbarProps {
 
 /** A row of labelled icon buttons. */
 export function Toolbar({ actions }: ToolbarProps): ReactNode {
+  const colors = useColors();
   return (
     <View style={styles.toolbar}>
-      {actions.map(({ icon, label, isDestructive, isDisabled, onPress }) => (
-        <Touchable
-          key={icon}
-          aria-label={label}
-          disabled={isDisabled}
-          onPress={() => onPress()}
-          style={[styles.action, isDisabled && styles.disabled]}
-        >
-          <IconCircle name={icon} isDestructive={isDestructive} />
-          <Text variant="caption" isCentered maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+      {actions.map(
+        ({ icon, label, isDestructive, isDisabled, isBusy, accessibilityLabel, onPress }) => (
+          <Touchable
+            key={icon}
+            aria-label={accessibilityLabel ?? label}
+            aria-busy={isBusy}
+            disabled={isDisabled || isBusy}
+            onPress={() => onPress()}
+            style={[styles.action, isDisabled && styles.disabled]}
+          >
+            {isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.moss} style={styles.spinner} />
+            ) : (
+              <IconCircle name={icon} isDestructive={isDestructive} />
+            )}
+            <Text variant="caption" isCentered maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+              {label}
+            </Text>
+          </Touchable>
+        ),
+      )}
     </View>
   );
 }
@@ -54,5 +66,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xxs,
     borderRadius: RADIUS.card,
   },
+  spinner: { height: SPACE.xxxl },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { Toolbar, type ToolbarAction } from '@/components/ui/toolbar';
 import { useLocale } from '@/contexts/locale-context';
 import type { Fax } from '@/domain/models/fax';
 import type { Rotation } from '@/domain/models/primitives';
 import { useSharing } from '@/hooks/use-sharing';
 import { useStartDraft } from '@/hooks/use-start-draft';
-
-import { ActionBar, type BarAction } from './action-bar';
 
 interface FaxActionsProps {
   fax: Fax;
@@ -29,29 +28,29 @@ export function FaxActions({
   // A quarter turn only helps reading: on the line it would shrink the page.
   const draftRotation = rotation === 180 ? rotation : 0;
 
-  const replyAction: BarAction = {
+  const replyAction: ToolbarAction = {
     icon: 'reply',
     label: t('viewer.reply'),
     onPress: () => void startReply(fax),
   };
-  const forwardAction: BarAction = {
+  const forwardAction: ToolbarAction = {
     icon: 'shortcut',
     label: t('viewer.forward'),
     onPress: () => void startForward(fax, draftRotation),
   };
-  const signAction: BarAction = {
+  const signAction: ToolbarAction = {
     icon: 'draw',
     label: t('viewer.sign'),
     onPress: () => void startSign(fax, pageIndex, draftRotation),
   };
-  const shareAction: BarAction = {
+  const shareAction: ToolbarAction = {
     icon: 'share',
     label: t('viewer.share'),
     accessibilityLabel: t('viewer.sharePdf'),
     isBusy: isSharing,
     onPress: () => sharePdf(fax),
   };
-  const deleteAction: BarAction = {
+  const deleteAction: ToolbarAction = {
     icon: 'delete-outline',
     label: t('common.delete'),
     isDestructive: true,
@@ -60,9 +59,7 @@ export function FaxActions({
   };
 
   // Job Detail deletes a sent fax.
-  if (fax.direction === 'sent') return <ActionBar actions={[forwardAction, shareAction]} />;
-  if (!fax.document) return <ActionBar actions={[replyAction, deleteAction]} />;
-  return (
-    <ActionBar actions={[replyAction, forwardAction, signAction, shareAction, deleteAction]} />
-  );
+  if (fax.direction === 'sent') return <Toolbar actions={[forwardAction, shareAction]} />;
+  if (!fax.document) return <Toolbar actions={[replyAction, deleteAction]} />;
+  return <Toolbar actions={[replyAction, forwardAction, signAction, shareAction, deleteAction]} />;
 }

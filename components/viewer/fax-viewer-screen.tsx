@@ -51,6 +51,20 @@ export function FaxViewerScreen({ faxId, onClose }: FaxViewerScreenProps): React
       title={entry && !entry.deleted ? label : t('viewer.title')}
       onExit={exit}
       actions={fax && <FaxMenu fax={fax} onEditNote={editNote} onMarkedUnread={exit} />}
+      footer={
+        fax && (
+          <FaxActions
+            fax={fax}
+            pageIndex={pageIndex}
+            rotation={rotation}
+            isDeleting={deletion.isPending}
+            // react-query drops this callback if the user has already left.
+            onDelete={() =>
+              deletion.mutate(fax.entry, { onSuccess: (isDeleted) => isDeleted && exit() })
+            }
+          />
+        )
+      }
     >
       {fax && (
         <FaxSummary
@@ -82,23 +96,11 @@ export function FaxViewerScreen({ faxId, onClose }: FaxViewerScreenProps): React
         />
       )}
       {fax && (
-        <>
-          <FaxActions
-            fax={fax}
-            pageIndex={pageIndex}
-            rotation={rotation}
-            isDeleting={deletion.isPending}
-            // react-query drops this callback if the user has already left.
-            onDelete={() =>
-              deletion.mutate(fax.entry, { onSuccess: (isDeleted) => isDeleted && exit() })
-            }
-          />
-          <NoteSheet
-            entry={fax.entry}
-            isVisible={isEditingNote}
-            onClose={() => setIsEditingNote(false)}
-          />
-        </>
+        <NoteSheet
+          entry={fax.entry}
+          isVisible={isEditingNote}
+          onClose={() => setIsEditingNote(false)}
+        />
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { type Draft, type DraftPage, type DraftSource, type PageEdit, findPage }
 import type { PageRange } from './page-range';
 import { COVER_SOURCE_ID, filterRenderedPages, getBaseKey, getSourceIdOfKey } from './render-keys';
 
-function addRotations(first: Rotation, second: Rotation): Rotation {
+export function addRotations(first: Rotation, second: Rotation): Rotation {
   return ((first + second) % 360) as Rotation;
 }
 

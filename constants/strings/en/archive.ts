@@ -40,7 +40,6 @@ export const archive = {
   },
   noSelection: { title: 'Choose a fax', message: 'It opens here, beside the list.' },
   offline: {
-    title: 'Offline',
     unfiltered: 'showing saved faxes',
     filtered: 'searching saved faxes only',
     emptyTitle: 'No saved faxes to show',

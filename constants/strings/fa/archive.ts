@@ -42,7 +42,6 @@ export const archive: typeof english = {
   },
   noSelection: { title: 'یک فکس انتخاب کنید', message: 'همین‌جا، کنار فهرست، باز می‌شود.' },
   offline: {
-    title: 'آفلاین',
     unfiltered: 'نمایش فکس‌های ذخیره‌شده',
     filtered: 'جست‌وجو فقط در فکس‌های ذخیره‌شده',
     emptyTitle: 'فکس ذخیره‌شده‌ای برای نمایش نیست',
