@@ -7,11 +7,7 @@ import { type Rejection, parseRecipient } from './numbers/parse-recipient';
 
 export { normalizeCallerId } from './numbers/caller-id';
 export { isLikelySwitchboard } from './numbers/fax-number';
-export {
-  convertDigitsToAscii,
-  convertDigitsToAscii as normalizeDigits,
-  extractDigits,
-} from './numbers/number-text';
+export { convertDigitsToAscii, extractDigits } from './numbers/number-text';
 export type { RecipientProblemReason } from './numbers/parse-recipient';
 
 export interface RecipientProblem extends Rejection {
