@@ -90,9 +90,8 @@ function writeEntry(
     read: summary.status !== 'failed',
   };
   const lastUpdateTime = updateTimes?.get(entryRef.path);
-  if (lastUpdateTime) transaction.update(entryRef, { id: fax.id }, { lastUpdateTime });
   if (before) {
-    updateEntry(transaction, entryRef, fields);
+    updateEntry(transaction, entryRef, fields, lastUpdateTime && { lastUpdateTime });
   } else {
     createEntry(transaction, entryRef, { ...fields, direction: 'sent', createdAt: fax.createdAt });
   }

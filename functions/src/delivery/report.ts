@@ -8,6 +8,7 @@ import { languageSchema } from '@/domain/models/primitives';
 import { requireAccount } from '../accounts/account-record';
 import { type Report, type ReportSection, buildReportPdf } from '../documents/document-files';
 import type { ServerContext } from '../platform/server-context';
+import { formatNumber } from '../rendering/text/format-number';
 import type { JobKey } from './job-records';
 import { REPORT_STRINGS, type ReportStrings } from './report-strings';
 import { readSentFax } from './sent-fax';
@@ -61,11 +62,6 @@ function createReportFormat({ language, timeZone }: ReportLocale): ReportFormat 
   };
 }
 
-/** Keeps the plus sign on the left of a number inside right-to-left text. */
-function isolateLeftToRight(text: string): string {
-  return `\u2066${text}\u2069`;
-}
-
 function createAttemptRow(
   attempt: Attempt,
   { position, pageCount }: { position: number; pageCount: number },
@@ -95,7 +91,7 @@ function createRecipientSection(
     .filter(({ deliveryId }) => deliveryId === delivery.id)
     .map((attempt, index) => createAttemptRow(attempt, { position: index + 1, pageCount }, format));
   return {
-    heading: format.formatRecipient(isolateLeftToRight(delivery.toNumber)),
+    heading: format.formatRecipient(formatNumber(delivery.toNumber)),
     rows: [
       { label: format.status, value: format.statuses[delivery.status] + reason },
       ...attemptRows,
@@ -111,14 +107,15 @@ export function createReportContent(
   const { displayName, incomingFaxNumber } = account;
   const summary: [label: string, value: string | null][] = [
     [format.sender, displayName],
-    [format.senderNumber, incomingFaxNumber && isolateLeftToRight(incomingFaxNumber)],
+    [format.senderNumber, incomingFaxNumber && formatNumber(incomingFaxNumber)],
     [format.pages, format.formatCount(fax.document.pageCount)],
     [format.submitted, format.formatTime(fax.entry.createdAt)],
     [format.scheduled, fax.scheduledAt === null ? null : format.formatTime(fax.scheduledAt)],
     [format.telefaxMode, fax.options.telefaxMode ? format.on : null],
     [format.issued, format.formatTime(issuedAt)],
     [format.timeZone, locale.timeZone],
-    [format.reference, isolateLeftToRight(fax.entry.id)],
+    // The isolate marks keep the id's groups in order inside right-to-left text.
+    [format.reference, `\u2066${fax.entry.id}\u2069`],
   ];
   return {
     language: locale.language,
