@@ -5,7 +5,7 @@ import { fitSize, resizeImage } from './resize';
 /** Blur is judged at this page length, at which a pixel is about a stroke of body text. */
 const JUDGED_LENGTH = 800;
 const TILE_SIZE = 12;
-/** A tile holds print if its darkest pixel is this far below its lightest, as a share and in levels. */
+/** A tile with print has at least this range, as a share of its lightest pixel and in levels. */
 const MIN_PRINT_CONTRAST = 0.12;
 const MIN_PRINT_RANGE = 16;
 /** The sharpest print decides, since soft shadows and pictures say nothing about focus. */

@@ -35,7 +35,8 @@ export function detectPage(photo: RgbaImage): Corners | null {
     const area = getQuadArea(quad);
     if (area < minArea) continue;
     const corners = clampToPhoto(orderFromTopLeft(quad, photo));
-    const { cropsPrint, bordersDesk } = inspectCrop(photo, corners);
+    const { cropsPrint, bordersDesk, isOnTintedForm } = inspectCrop(photo, corners);
+    if (cropsPrint && isOnTintedForm) return null;
     // After one printed box, a quad with only paper around it is just a larger box.
     if (!cropsPrint && (bordersDesk || minArea === 0)) return corners;
     minArea = area * MIN_AREA_GROWTH;

@@ -58,7 +58,7 @@ function hasSharpOutline({ edgeRatios }: DarkRegion, maxRatio: number): boolean 
   );
 }
 
-/** Raises `background` to the surrounding paper's level under fills and pictures inside the page. */
+/** Raises `background` to the nearby paper's level under fills and pictures inside the page. */
 function eraseEnclosedFills({ background }: PageGrid): void {
   const surround = fillHoles(background, BORDER_WIDTH);
   for (const region of findDarkRegions(background, surround, MAX_ENCLOSED_FILL_RATIO)) {

@@ -14,7 +14,7 @@ const BAND_LENGTH_RADIUS = 10;
 const BAND_WIDTH_RADIUS = 1;
 /** In grey levels. A fainter band is never taken for ink anyway. */
 const MIN_BAND_CONTRAST = 12;
-/** A stroke's edge is this far from the paper to the nearest ink. Under half, to keep hairlines. */
+/** A stroke's edge is this far from the paper to the nearest ink. Under half keeps hairlines. */
 const EDGE_SHARE = 0.38;
 /** An unsharp mask, applied to the threshold: it keeps hairlines, and opens the loops of letters. */
 const SHARPENING_ON_PAPER = 0.35;

@@ -13,11 +13,14 @@ const MAX_BAR_WIDTH = 16;
 /** A stroke is darker than the pixels at this distance on both sides of it. */
 const STROKE_REACH = 2;
 const MAX_STROKE_RATIO = 0.85;
+/** A light surface of another colour may be a tinted form or wood, so only dark strokes count. */
+const MAX_STROKE_RATIO_ON_SHADING = 0.65;
+const MIN_SHADING_RATIO = 0.72;
 /** How far bare paper may differ from the page's margin, as ratios. */
-const LIGHTNESS_TOLERANCE = 0.2;
+const MIN_PAPER_RATIO = 0.8;
 const TINT_TOLERANCE = 0.05;
 /** A line of text crosses most rays; a cable or a crack in the desk crosses few. */
-const MAX_STROKES_PER_RAY = 0.3;
+const MAX_STROKES_PER_RAY = 0.45;
 /** With nothing but paper colour all around, one word or a signature is enough. */
 const MAX_STROKES_PER_RAY_WITHOUT_DESK = 0.08;
 const MIN_DESK_RAY_SHARE = 0.4;
@@ -64,26 +67,32 @@ function inspectRay(photo: RgbaImage, start: Point, outward: Point): RayResult {
   const ray = traceRay(photo, start, outward, RAY_LENGTH);
   if (ray.length <= EDGE_DEPTH + 2 * STROKE_REACH) return { isDesk: false, strokeCount: 0 };
   const paper = findPaperPixel(photo, start, outward);
-  const minLightness = getLightness(photo, paper) * (1 - LIGHTNESS_TOLERANCE);
+  const minPaperLightness = getLightness(photo, paper) * MIN_PAPER_RATIO;
+  const minShadingLightness = getLightness(photo, paper) * MIN_SHADING_RATIO;
   const paperTint = getTint(photo, paper);
 
-  let strokeCount = 0;
-  let lastPaperIndex = 0;
+  const result = { isDesk: true, strokeCount: 0 };
+  let lastLightIndex = 0;
   for (let index = EDGE_DEPTH; index < ray.length - 2 * STROKE_REACH; index++) {
-    if (index - lastPaperIndex > MAX_BAR_WIDTH) break;
+    if (index - lastLightIndex > MAX_BAR_WIDTH) break;
     const before = getLightness(photo, ray[index]);
-    if (before < minLightness) continue;
-    if (Math.abs(getTint(photo, ray[index]) - paperTint) > TINT_TOLERANCE) continue;
+    if (before < minShadingLightness) continue;
 
-    lastPaperIndex = index;
+    lastLightIndex = index;
+    const isPaper =
+      before >= minPaperLightness &&
+      Math.abs(getTint(photo, ray[index]) - paperTint) <= TINT_TOLERANCE;
+    if (isPaper && index <= MAX_BAR_WIDTH) result.isDesk = false;
+
     const centre = getLightness(photo, ray[index + STROKE_REACH]);
-    const after = getLightness(photo, ray[index + 2 * STROKE_REACH]);
-    if (after >= minLightness && centre < Math.min(before, after) * MAX_STROKE_RATIO) {
-      strokeCount++;
+    const surround = Math.min(before, getLightness(photo, ray[index + 2 * STROKE_REACH]));
+    const maxRatio = isPaper ? MAX_STROKE_RATIO : MAX_STROKE_RATIO_ON_SHADING;
+    if (surround >= minShadingLightness && centre < surround * maxRatio) {
+      result.strokeCount++;
       index += STROKE_REACH;
     }
   }
-  return { isDesk: lastPaperIndex === 0, strokeCount };
+  return result;
 }
 
 interface Surroundings {
@@ -102,7 +111,6 @@ function inspectSide(photo: RgbaImage, from: Point, to: Point): Surroundings {
     const result = inspectRay(photo, start, outward);
     if (result.isDesk) deskRayCount++;
     strokeCount += result.strokeCount;
-    if (strokeCount > rayCount * MAX_STROKES_PER_RAY) break;
   }
   return {
     isDesk: deskRayCount > rayCount * MIN_DESK_RAY_SHARE,
@@ -115,14 +123,16 @@ export interface CropInspection {
   cropsPrint: boolean;
   /** Something other than paper lies beyond at least one side. */
   bordersDesk: boolean;
+  /** What looks like a desk on every side has print on it: the quad is a field of a form. */
+  isOnTintedForm: boolean;
 }
 
 /** Inspects what a crop to `corners` would discard. */
 export function inspectCrop(photo: RgbaImage, corners: Corners): CropInspection {
   const quad = convertToPixels(corners, photo);
   const sides = quad.map((from, index) => inspectSide(photo, from, quad[(index + 1) % 4]));
-  const bordersDesk = sides.some(({ isDesk }) => isDesk);
-  const strokeLimit = bordersDesk ? MAX_STROKES_PER_RAY : MAX_STROKES_PER_RAY_WITHOUT_DESK;
+  const hasDeskSide = sides.some(({ isDesk }) => isDesk);
+  const strokeLimit = hasDeskSide ? MAX_STROKES_PER_RAY : MAX_STROKES_PER_RAY_WITHOUT_DESK;
   const printedSides = sides.filter(({ strokesPerRay }) => strokesPerRay > strokeLimit);
 
   // Print beyond one long side of an upright page is the facing page of a book.
@@ -134,5 +144,9 @@ export function inspectCrop(photo: RgbaImage, corners: Corners): CropInspection 
     bottom.isDesk &&
     printedSides.length === 1 &&
     [left, right].includes(printedSides[0]);
-  return { cropsPrint: printedSides.length > 0 && !isBookPage, bordersDesk };
+  return {
+    cropsPrint: printedSides.length > 0 && !isBookPage,
+    bordersDesk: hasDeskSide,
+    isOnTintedForm: sides.every(({ isDesk }) => isDesk) && printedSides.length > 0,
+  };
 }

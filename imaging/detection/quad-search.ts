@@ -10,6 +10,8 @@ const MIN_CORNER_SINE = 0.76;
 const MIN_OUTLINE_COVERAGE = 0.55;
 /** As a share of the photo. A smaller page would be illegible. */
 const MIN_PAGE_AREA = 0.05;
+/** A page runs out of the frame only when it is near. A small quad there is a picture on it. */
+const MIN_CLIPPED_PAGE_AREA = 0.2;
 /** With perspective undone, the corners are right angles to within about 12 degrees. */
 const MAX_PAGE_SKEW = 0.2;
 /** Bounds the work on a photo of tiles or tables, in which thousands of outlines close. */
@@ -82,24 +84,29 @@ function findOutlines(boundaries: Boundary[], size: Size): Outline[] {
   return outlines;
 }
 
-function isWellSupported({ junctions }: Outline, boundaries: Boundary[]): boolean {
-  let [support, perimeter, frameCount] = [0, 0, 0];
+function measureCoverage({ junctions }: Outline, boundaries: Boundary[]): number {
+  let [support, perimeter] = [0, 0];
   junctions.forEach(({ nextIndex, start }, index) => {
     const { end } = junctions[(index + 1) % 4];
     support += getSupport(boundaries[nextIndex], start, end);
     perimeter += end - start;
-    if (boundaries[nextIndex].isFrame) frameCount++;
   });
-  return frameCount <= 1 && support >= perimeter * MIN_OUTLINE_COVERAGE;
+  return support / perimeter;
 }
 
 function getCorners({ junctions: [first, second, third, fourth] }: Outline, size: Size): Corners {
   return convertToFractions([first.point, second.point, third.point, fourth.point], size);
 }
 
-function hasPageShape(corners: Corners, size: Size): boolean {
+function isPlausiblePage(outline: Outline, boundaries: Boundary[], size: Size): boolean {
+  const corners = getCorners(outline, size);
+  const frameSideCount = outline.junctions.filter(
+    ({ nextIndex }) => boundaries[nextIndex].isFrame,
+  ).length;
   return (
-    getQuadArea(corners) >= MIN_PAGE_AREA &&
+    frameSideCount <= 1 &&
+    measureCoverage(outline, boundaries) >= MIN_OUTLINE_COVERAGE &&
+    getQuadArea(corners) >= (frameSideCount === 0 ? MIN_PAGE_AREA : MIN_CLIPPED_PAGE_AREA) &&
     Math.abs(recoverPageShape(corners, size).skew) <= MAX_PAGE_SKEW
   );
 }
@@ -110,7 +117,6 @@ export function* rankQuads(boundaries: Boundary[], size: Size): Generator<Corner
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_OUTLINE_COUNT);
   for (const outline of outlines) {
-    const corners = getCorners(outline, size);
-    if (isWellSupported(outline, boundaries) && hasPageShape(corners, size)) yield corners;
+    if (isPlausiblePage(outline, boundaries, size)) yield getCorners(outline, size);
   }
 }
