@@ -64,7 +64,7 @@ export function removeSource(draft: Draft, sourceId: string): Draft {
 }
 
 /**
- * Sets the text that starts on `pageId`, which is appended if it is new. `sourceId` becomes the id
+ * Sets the text behind `pageId`, which is appended if it is new. `sourceId` becomes the id
  * of the changed source. Blank text removes its pages.
  */
 export function setPageText(draft: Draft, pageId: string, sourceId: string, text: string): Draft {
@@ -73,9 +73,11 @@ export function setPageText(draft: Draft, pageId: string, sourceId: string, text
   if (text.trim() === '') return page ? removeSource(draft, page.sourceId) : draft;
   const source: DraftSource = { kind: 'text', id: sourceId, isCounted: false, text };
   if (!page) return addSource(draft, source, pageId);
-  // The text's first page may have been removed, and `pageId` must outlast any new page count.
-  const restartedDraft = changePage(draft, pageId, () => ({ ...page, sourcePageIndex: 0 }));
-  return replaceSource(restartedDraft, page.sourceId, source);
+
+  const changedDraft = replaceSource(draft, page.sourceId, source);
+  const hasFirstPage = changedDraft.pages.some((other) => other.sourceId === sourceId && other.sourcePageIndex === 0);
+  // Only a text's first page outlasts every page count, so `pageId` replaces a removed one.
+  return hasFirstPage ? changedDraft : changePage(changedDraft, pageId, (changed) => ({ ...changed, sourcePageIndex: 0 }));
 }
 
 /** Lists each page of a newly counted source. A missing page follows the one before it. */
