@@ -6,10 +6,16 @@ const MIN_PAPER_LEVEL = 248;
 /** About 12 mm square. Anything smaller, such as a logo, is clearer without a halftone. */
 const MIN_SAMPLE_COUNT = 150;
 const MIN_SIDE_SAMPLE_COUNT = 10;
-/** Drawn artwork has a few levels that cover most of it, or else many uniform areas. */
+/** Drawn artwork has a few levels that cover most of it. */
 const PALETTE_SIZE = 6;
 const MAX_PALETTE_SHARE = 0.6;
-const MAX_UNIFORM_SHARE = 0.5;
+/** Artwork with more levels, such as a heat map, changes between them abruptly. */
+const MAX_GRADUAL_STEP = 4;
+const MIN_GRADUAL_SHARE = 0.05;
+
+function isGradualStep(level: number, nextLevel: number): boolean {
+  return level !== nextLevel && Math.abs(level - nextLevel) <= MAX_GRADUAL_STEP;
+}
 
 function isContinuousTone(
   { width, pixels }: GreyImage,
@@ -17,11 +23,13 @@ function isContinuousTone(
 ): boolean {
   if (Math.min(bounds.width, bounds.height) < MIN_SIDE_SAMPLE_COUNT) return false;
   const levelCounts = new Int32Array(256);
-  let uniformCount = 0;
+  let gradualCount = 0;
   for (const index of sampleIndexes) {
     const level = pixels[index];
     levelCounts[level]++;
-    if (level === pixels[index + 1] && level === pixels[index + width]) uniformCount++;
+    if (isGradualStep(level, pixels[index + 1]) || isGradualStep(level, pixels[index + width])) {
+      gradualCount++;
+    }
   }
   const paletteCount = levelCounts
     .sort()
@@ -29,7 +37,7 @@ function isContinuousTone(
     .reduce((sum, count) => sum + count);
   return (
     paletteCount < sampleIndexes.length * MAX_PALETTE_SHARE &&
-    uniformCount < sampleIndexes.length * MAX_UNIFORM_SHARE
+    gradualCount > sampleIndexes.length * MIN_GRADUAL_SHARE
   );
 }
 

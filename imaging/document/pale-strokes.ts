@@ -1,4 +1,4 @@
-import type { GreyImage } from '../image';
+import { BLACK, type GreyImage } from '../image';
 
 /** The stem of a bold 28-point letter. Wider shapes are outlined instead of filled. */
 const MAX_STROKE_WIDTH = 12;
@@ -21,8 +21,20 @@ function isNarrow(pixels: Uint8Array, index: number, step: number): boolean {
   return distanceBefore + measureDistanceToGround(pixels, index, step) - 1 <= MAX_STROKE_WIDTH;
 }
 
-/** Tells the inside of a pale letter or rule from a tint, by the ground on both of its sides. */
-export function isInsidePaleStroke({ width, pixels }: GreyImage, index: number): boolean {
+/**
+ * Tells the inside of a pale letter or rule from a tint, by the ground on both of its sides.
+ * `colours` holds the output up to `index`.
+ */
+export function isInsidePaleStroke(
+  { width, pixels }: GreyImage,
+  colours: Uint8Array,
+  index: number,
+): boolean {
+  // This rules out nearly all of a tint without a search.
+  const continuesStroke = colours[index - 1] === BLACK || colours[index - width] === BLACK;
+  const precedingLevel = Math.max(pixels[index - 2], pixels[index - 2 * width]);
+  if (!continuesStroke && precedingLevel - pixels[index] < MIN_STROKE_CONTRAST) return false;
+
   if (isNarrow(pixels, index, 1) || isNarrow(pixels, index, width)) return true;
   // A junction of strokes is narrow along both diagonals; the corner of a tint, along only one.
   return isNarrow(pixels, index, width + 1) && isNarrow(pixels, index, width - 1);

@@ -29,6 +29,13 @@ export function cropImage(image: GreyImage, { left, top, width, height }: Region
   return crop;
 }
 
+export function fillRegion(image: GreyImage, region: Region, level: number): void {
+  for (let y = region.top; y < region.top + region.height; y++) {
+    const offset = y * image.width + region.left;
+    image.pixels.fill(level, offset, offset + region.width);
+  }
+}
+
 export function countBlackPixels(image: GreyImage, region: Region): number {
   let count = 0;
   for (let y = region.top; y < region.top + region.height; y++) {

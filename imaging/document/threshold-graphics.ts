@@ -1,5 +1,6 @@
 import { BLACK, type GreyImage, WHITE, createGreyImage } from '../image';
 import { isInsidePaleStroke } from './pale-strokes';
+import { isRinging } from './ringing';
 import { RunScanner } from './runs';
 
 export const MAX_CERTAIN_INK_LEVEL = 48;
@@ -97,9 +98,13 @@ function thresholdRun(
     if (isTintAbove && isTintBelow && index >= startIndex + 2 && index < endIndex - 2) continue;
 
     const edgeColour = thresholdEdgePixel(pixels, index, width, colours[index - width]);
-    if (edgeColour !== NO_EDGE) colours[index] = edgeColour;
-    else if (!isTintAbove && !isTintBelow && isInsidePaleStroke(image, index))
-      colours[index] = BLACK;
+    const isInk =
+      edgeColour === NO_EDGE
+        ? areaColour === BLACK ||
+          (!isTintAbove && !isTintBelow && isInsidePaleStroke(image, colours, index))
+        : edgeColour === BLACK;
+    const isNoise = isInk && areaColour === WHITE && isRinging(image, index);
+    colours[index] = isInk && !isNoise ? BLACK : WHITE;
   }
 }
 

@@ -7,6 +7,8 @@ import { UPLOAD_CHUNK_BYTES } from '@/domain/limits';
 import type { Page } from '@/domain/models/document';
 import type { PageSource } from '@/domain/models/page-source';
 import type { Rotation } from '@/domain/models/primitives';
+import { prepareDocument } from '@/functions/src/documents/documents';
+import type { ServerContext } from '@/functions/src/platform/server-context';
 
 import type { ApiUser } from './api-user';
 
@@ -76,4 +78,18 @@ export async function renderTextPages(user: ApiUser, pageCount = 1, label = 'Pag
   const text =
     '\n'.repeat(LINES_PER_TEXT_PAGE / 2) + pageTexts.join('\n'.repeat(LINES_PER_TEXT_PAGE));
   return (await renderSource(user, { kind: 'text', text })).map((page) => page.id);
+}
+
+/** Creates or reuses the Document of `pageIds` for a fax that need not exist. */
+export function attachDocument(
+  context: ServerContext,
+  user: ApiUser,
+  pageIds: string[],
+  faxId: string = randomUUID(),
+) {
+  return context.firestore.runTransaction(async (transaction) => {
+    const prepared = await prepareDocument(context, transaction, user.accountId, pageIds);
+    prepared.attachFax(faxId);
+    return prepared;
+  });
 }

@@ -4,16 +4,12 @@ import { join } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import {
-  type Renderer,
-  type RendererOptions,
-  createRenderer,
-} from '@/functions/src/rendering/renderer';
+import { type Renderer, createRenderer } from '@/functions/src/rendering/renderer';
 
 const ROOT_DIRECTORY = join(__dirname, '../..');
 
 /** Creates the renderer for code that runs from TypeScript, which a worker thread cannot load. */
-export function createSourceRenderer(options: Omit<RendererOptions, 'workerPath'> = {}): Renderer {
+export function createSourceRenderer(): Renderer {
   const workerPath = join(ROOT_DIRECTORY, '.cache/render-worker.js');
   // Test files run in parallel, so the bundle is replaced atomically.
   const temporaryPath = `${workerPath}.${randomUUID()}`;
@@ -25,5 +21,5 @@ export function createSourceRenderer(options: Omit<RendererOptions, 'workerPath'
     platform: 'node',
   });
   renameSync(temporaryPath, workerPath);
-  return createRenderer({ ...options, workerPath });
+  return createRenderer({ workerPath });
 }

@@ -3,6 +3,8 @@ import { MAX_FAX_BYTES, MAX_PAGE_COUNT, MEGABYTE, SECOND_MS } from '@/domain/lim
 
 /** The largest JPEG or PNG, which admits the 108-megapixel sensors of phones. */
 export const MAX_IMAGE_PIXELS = 110_000_000;
+/** A progressive JPEG or an interlaced PNG cannot be streamed, so it is held in memory whole. */
+export const MAX_PROGRESSIVE_PIXELS = 55_000_000;
 /** An overlay captured at fax size on a screen with a pixel ratio of 4. */
 export const MAX_OVERLAY_PIXELS = 68_000_000;
 /** About 4.5 m of paper in fine mode. */

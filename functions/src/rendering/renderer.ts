@@ -2,14 +2,13 @@ import { availableParallelism } from 'node:os';
 
 import pLimit, { type LimitFunction } from 'p-limit';
 
-import { MAX_WORKERS_PER_FILE, QUEUE_TIMEOUT_MS, TASK_TIMEOUT_MS } from './render-limits';
+import { MAX_WORKERS_PER_FILE, QUEUE_TIMEOUT_MS } from './render-limits';
 import type { TaskArguments, TaskName, TaskResult } from './tasks';
 import type { WorkerPool } from './worker-pool';
 
 export interface RendererOptions {
   /** The absolute path of the bundle of `worker.ts`. */
   workerPath: string;
-  taskTimeoutMs?: number;
 }
 
 export interface TaskOptions {
@@ -30,17 +29,14 @@ export interface Renderer {
 }
 
 /** Loads no image library and starts no thread until the first task. */
-export function createRenderer({
-  workerPath,
-  taskTimeoutMs = TASK_TIMEOUT_MS,
-}: RendererOptions): Renderer {
+export function createRenderer({ workerPath }: RendererOptions): Renderer {
   const workersPerFile = Math.min(availableParallelism(), MAX_WORKERS_PER_FILE);
   const limitersByFileId = new Map<string, { limit: LimitFunction; taskCount: number }>();
   let poolPromise: Promise<WorkerPool> | null = null;
 
   async function startPool(): Promise<WorkerPool> {
     const { createWorkerPool } = await import('./worker-pool');
-    return createWorkerPool({ workerPath, workerCount: workersPerFile + 1, taskTimeoutMs });
+    return createWorkerPool(workerPath, workersPerFile + 1);
   }
 
   async function limitFileTasks(fileId: string, run: () => Promise<unknown>): Promise<unknown> {

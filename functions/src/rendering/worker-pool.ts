@@ -7,18 +7,12 @@ import 'sharp';
 import { ApiError } from '@/domain/api/errors';
 import { MINUTE_MS } from '@/domain/limits';
 
-import { MAX_QUEUED_TASK_COUNT } from './render-limits';
+import { MAX_QUEUED_TASK_COUNT, TASK_TIMEOUT_MS } from './render-limits';
 import type { TaskRequest, TaskResponse } from './worker';
 
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 type Task = Omit<TaskRequest, 'startedAt'>;
-
-export interface WorkerPoolOptions {
-  workerPath: string;
-  workerCount: number;
-  taskTimeoutMs: number;
-}
 
 export interface WorkerPool {
   /** Rejects with `server_busy` when no worker is free before `queueSignal` aborts. */
@@ -26,11 +20,7 @@ export interface WorkerPool {
   close(): Promise<void>;
 }
 
-export function createWorkerPool({
-  workerPath,
-  workerCount,
-  taskTimeoutMs,
-}: WorkerPoolOptions): WorkerPool {
+export function createWorkerPool(workerPath: string, workerCount: number): WorkerPool {
   // On macOS, Pango would otherwise use Core Text, which ignores the bundled fonts.
   process.env.PANGOCAIRO_BACKEND = 'fontconfig';
   const piscina = new Piscina<TaskRequest, TaskResponse>({
@@ -42,13 +32,13 @@ export function createWorkerPool({
     // A worker that blocks between tasks cannot free the buffers of the last one.
     atomics: 'disabled',
   });
-  // Tasks queue here and not in piscina, so that `taskTimeoutMs` excludes the wait.
+  // Tasks queue here and not in piscina, so that TASK_TIMEOUT_MS excludes the wait.
   const limitConcurrency = pLimit(workerCount);
 
   async function runWithTimeout(task: Task): Promise<unknown> {
     const startedAt = new Float64Array(new SharedArrayBuffer(Float64Array.BYTES_PER_ELEMENT));
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), taskTimeoutMs);
+    const timer = setTimeout(() => controller.abort(), TASK_TIMEOUT_MS);
     try {
       const response = await piscina.run({ ...task, startedAt }, { signal: controller.signal });
       if ('result' in response) return response.result;
@@ -56,10 +46,10 @@ export function createWorkerPool({
       throw new ApiError(code, message, details);
     } catch (error) {
       if (!controller.signal.aborted) throw error;
-      if (startedAt[0] === 0 || Date.now() - startedAt[0] < taskTimeoutMs / 2) {
+      if (startedAt[0] === 0 || Date.now() - startedAt[0] < TASK_TIMEOUT_MS / 2) {
         throw new ApiError('server_busy', 'The render worker took too long to start');
       }
-      throw new ApiError('render_timeout', `${task.name} exceeded ${taskTimeoutMs} ms`);
+      throw new ApiError('render_timeout', `${task.name} exceeded ${TASK_TIMEOUT_MS} ms`);
     } finally {
       clearTimeout(timer);
     }

@@ -4,7 +4,7 @@ import { ApiError } from '@/domain/api/errors';
 import { SECOND_MS } from '@/domain/limits';
 import { type GreyImage, type Size, convertToGrey } from '@/imaging/image';
 
-import { TASK_TIMEOUT_MS } from '../render-limits';
+import { MAX_PROGRESSIVE_PIXELS, TASK_TIMEOUT_MS } from '../render-limits';
 import { readGreyImage } from '../sharp-images';
 import { detectFileFormat } from './file-format';
 
@@ -22,12 +22,15 @@ function openImage(bytes: Uint8Array): Sharp {
 /** Validates an uploaded JPEG or PNG from its header, and returns its upright size. */
 export async function readImageSize(bytes: Uint8Array, maxPixelCount: number): Promise<Size> {
   await detectFileFormat(bytes, ['image']);
-  const { autoOrient: size } = await openImage(bytes).metadata().catch(throwDamagedFileError);
-  if (size.width * size.height > maxPixelCount) {
+  const { autoOrient: size, isProgressive } = await openImage(bytes)
+    .metadata()
+    .catch(throwDamagedFileError);
+  const pixelLimit = Math.min(maxPixelCount, isProgressive ? MAX_PROGRESSIVE_PIXELS : Infinity);
+  if (size.width * size.height > pixelLimit) {
     throw new ApiError(
       'too_many_pixels',
-      `The image is ${size.width} x ${size.height}; the limit is ${maxPixelCount} pixels`,
-      { maxMegapixels: maxPixelCount / 1e6 },
+      `The image is ${size.width} x ${size.height}; the limit is ${pixelLimit} pixels`,
+      { maxMegapixels: pixelLimit / 1e6 },
     );
   }
   return size;
