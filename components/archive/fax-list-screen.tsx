@@ -111,13 +111,7 @@ export function FaxListScreen({ tab, header }: Pick<FaxListProps, 'tab' | 'heade
           </View>
         )}
         {tab === 'archive' && <FilterBar filters={chosenFilters} onChange={setChosenFilters} />}
-        <FaxList
-          key={filtersKey}
-          tab={tab}
-          list={list}
-          header={!isSearchOpen && header}
-          emptyState={emptyState}
-        />
+        {/* Before the list, so that a keyboard or screen reader reaches it without passing every row. */}
         {tab !== 'archive' && !isSearchOpen && (
           <Button
             size="large"
@@ -127,6 +121,13 @@ export function FaxListScreen({ tab, header }: Pick<FaxListProps, 'tab' | 'heade
             style={styles.floatingButton}
           />
         )}
+        <FaxList
+          key={filtersKey}
+          tab={tab}
+          list={list}
+          header={!isSearchOpen && header}
+          emptyState={emptyState}
+        />
       </Screen>
     </ListDetailLayout>
   );
@@ -137,6 +138,7 @@ const useStyles = createThemedStyles((colors) =>
     searchBar: { ...CONTENT_COLUMN_STYLE, paddingTop: SPACE.sm, paddingBottom: SPACE.xxs },
     floatingButton: {
       position: 'absolute',
+      zIndex: 1,
       end: SCREEN_GUTTER,
       bottom: SPACE.md,
       boxShadow: `0 6px 16px ${colors.shadow}`,

@@ -18,6 +18,7 @@ import { FaxRow } from './fax-row';
 import { useSelectedFaxId } from './list-detail-layout';
 import { ListFooter } from './list-footer';
 import { type ListItem, flattenSections, groupByDate, groupLiveJobs } from './list-items';
+import { ROW_FOCUS_PROPS } from './row-focus';
 
 type ListTab = 'inbox' | 'sent' | 'archive';
 
@@ -84,6 +85,7 @@ export function FaxList({ tab, list, header, emptyState }: FaxListProps): ReactN
   return (
     <FlashList
       ref={listRef}
+      {...ROW_FOCUS_PROPS}
       testID={`${tab}-list`}
       data={flattenSections(sections)}
       keyExtractor={(item) => item.key}

@@ -46,7 +46,7 @@ export function FaxSummary({ entry, trailing, onEditNote }: FaxSummaryProps): Re
           onPress={onEditNote}
           style={[styles.line, styles.note]}
         >
-          <Icon name="notes" size={20} color="waiting" />
+          <Icon name="notes" size={20} />
           <Text variant="detail" numberOfLines={2} style={styles.text}>
             {entry.note}
           </Text>
@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) =>
       paddingStart: SCREEN_GUTTER,
       paddingEnd: SPACE.xs,
     },
-    note: { backgroundColor: colors.clayTint, outlineOffset: -3 },
+    note: { borderTopWidth: 1, borderTopColor: colors.divider, outlineOffset: -3 },
     text: { flex: 1 },
   }),
 );

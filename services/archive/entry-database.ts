@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { QueryDocumentSnapshot, Timestamp } from 'firebase/firestore';
 
 import { type Entry, entrySchema } from '@/domain/models/entry';
@@ -42,11 +43,17 @@ export async function openEntryDatabase(
   const sdk = await import('firebase/firestore');
   const entries = sdk.collection(firestore, 'accounts', accountId, 'entries');
 
+  /** On a phone the SDK gets no connectivity events, and would wait out a backoff of up to 60 s. */
+  async function restartConnection(): Promise<void> {
+    await sdk.disableNetwork(firestore);
+    await sdk.enableNetwork(firestore);
+  }
+
   return {
     observeChanges(sinceMicros, { onChanges, onError }) {
       const since = sdk.Timestamp.fromMillis(Math.floor(sinceMicros / MICROS_PER_MS));
       const options = { includeMetadataChanges: true };
-      return sdk.onSnapshot(
+      const stopSnapshots = sdk.onSnapshot(
         sdk.query(entries, sdk.where('updatedAt', '>', since)),
         options,
         (snapshot) => {
@@ -59,6 +66,13 @@ export async function openEntryDatabase(
         },
         onError,
       );
+      const stopReconnecting = onlineManager.subscribe((isOnline) => {
+        if (isOnline) void restartConnection();
+      });
+      return () => {
+        stopSnapshots();
+        stopReconnecting();
+      };
     },
     async listUnreadEntries(maxCount) {
       const conditions = [sdk.where('read', '==', false), sdk.where('deleted', '==', false)];

@@ -1,25 +1,23 @@
 import * as z from 'zod';
 
-import { idSchema } from '@/domain/models/primitives';
 import { ignoreError } from '@/utils/ignore-error';
 
 import type { AccountValueStore } from '../storage/key-registry';
 import type { EntryDatabase } from './entry-database';
 import type { EntryEdit, EntryStore } from './entry-store';
 
-const STORAGE_KEY = 'archive/pending-edits';
+/** Each fax has its own key, so that two browser tabs do not overwrite each other's edits. */
+const KEY_PREFIX = 'archive/edits/';
 
-const storedEditsSchema = z.array(
-  z.tuple([idSchema, z.object({ read: z.boolean().optional(), note: z.string().optional() })]),
-);
+const editSchema = z.object({ read: z.boolean().optional(), note: z.string().optional() });
 
 export async function readPendingEdits(values: AccountValueStore): Promise<Map<string, EntryEdit>> {
-  return new Map(await values.readValue(STORAGE_KEY, storedEditsSchema));
-}
-
-/** With full storage the edits stay in memory, and are still sent. */
-function storePendingEdits(values: AccountValueStore, store: EntryStore): Promise<void> {
-  return values.writeValue(STORAGE_KEY, [...store.getState().pendingEdits]).catch(ignoreError);
+  const pendingEdits = new Map<string, EntryEdit>();
+  for (const key of await values.listKeys(KEY_PREFIX).catch(() => [])) {
+    const edit = await values.readValue(key, editSchema);
+    if (edit) pendingEdits.set(key.slice(KEY_PREFIX.length), edit);
+  }
+  return pendingEdits;
 }
 
 export function addPendingEdit(
@@ -29,9 +27,11 @@ export function addPendingEdit(
   edit: EntryEdit,
 ): void {
   const pendingEdits = new Map(store.getState().pendingEdits);
-  pendingEdits.set(faxId, { ...pendingEdits.get(faxId), ...edit });
+  const combinedEdit = { ...pendingEdits.get(faxId), ...edit };
+  pendingEdits.set(faxId, combinedEdit);
+  // With full storage the edit stays in memory, and is still sent.
+  values.writeValue(`${KEY_PREFIX}${faxId}`, combinedEdit).catch(ignoreError);
   store.mergeEntries([], { pendingEdits });
-  void storePendingEdits(values, store);
 }
 
 export async function sendPendingEdits(
@@ -44,10 +44,12 @@ export async function sendPendingEdits(
     const isWritten = await database.writeEdit(faxId, edit);
 
     const pendingEdits = new Map(store.getState().pendingEdits);
-    if (pendingEdits.get(faxId) === edit) pendingEdits.delete(faxId);
+    // An edit made during the write has requested a run of its own.
+    if (pendingEdits.get(faxId) !== edit) continue;
+    pendingEdits.delete(faxId);
     // Until the listener reports the write, the row would otherwise show its old values again.
     const isUnreported = isWritten && entry !== undefined && entry === store.getEntry(faxId);
     store.mergeEntries(isUnreported ? [{ ...entry, ...edit }] : [], { pendingEdits });
-    await storePendingEdits(values, store);
+    await values.deleteValues([`${KEY_PREFIX}${faxId}`]);
   }
 }

@@ -5,7 +5,7 @@ export const archive = {
   sections: { active: 'In progress', upcoming: 'Upcoming' },
   search: { open: 'Search', close: 'Close search', label: 'Search by number' },
   clearFilters: 'Clear filters',
-  direction: { title: 'Direction', any: 'All faxes', received: 'Received', sent: 'Sent' },
+  direction: { title: 'Direction', any: 'All', received: 'Received', sent: 'Sent' },
   status: { title: 'Filter by status', any: 'Status' },
   dates: {
     title: 'Dates',
