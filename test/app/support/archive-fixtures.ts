@@ -7,7 +7,7 @@ import {
 import { FAX_PAGE_HEIGHT, FAX_PAGE_WIDTH } from '@/domain/fax-page';
 import { HOUR_MS } from '@/domain/limits';
 import { INITIAL_SEND_DEFAULTS, sendOptionsSchema } from '@/domain/models/account';
-import type { FaxDocument } from '@/domain/models/document';
+import type { FaxDocument, Page } from '@/domain/models/document';
 import type { Entry, ReceivedEntry, SentEntry } from '@/domain/models/entry';
 import type { Fax } from '@/domain/models/fax';
 
@@ -55,16 +55,20 @@ export function createReceivedEntries(count: number): ReceivedEntry[] {
   );
 }
 
-function createDocument({ id, pageCount, createdAt }: Entry): FaxDocument {
-  const pages = Array.from({ length: pageCount }, (_, index) => ({
-    id: `${id}-${index}`,
-    imageUrl: getPageImagePath(`${id}-${index}`),
-    thumbnailUrl: getPageThumbnailPath(`${id}-${index}`),
+export function createPage(id: string): Page {
+  return {
+    id,
+    imageUrl: getPageImagePath(id),
+    thumbnailUrl: getPageThumbnailPath(id),
     width: FAX_PAGE_WIDTH,
     height: FAX_PAGE_HEIGHT,
     isBlank: false,
     lineSeconds: 30,
-  }));
+  };
+}
+
+function createDocument({ id, pageCount, createdAt }: Entry): FaxDocument {
+  const pages = Array.from({ length: pageCount }, (_, index) => createPage(`${id}-${index}`));
   return { id, pageCount, createdAt, pages, source: 'file', pdfUrl: getDocumentPdfPath(id) };
 }
 
