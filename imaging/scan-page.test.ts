@@ -130,6 +130,11 @@ describe.each(['black_and_white', 'grey'])('scanPage with the %s filter', (filte
     expect(measureInkShare(await scanSheet('#eee', [BODY, shadow]), LOWER_BOX)).toBe(0);
   });
 
+  it('removes a sliver of dark desk along an edge', async () => {
+    const page = await scanSheet('#eee', [drawBox({ ...A4_BOX, left: 209.5 }, '#222')]);
+    expect(measureInkShare(page, A4_BOX)).toBe(0);
+  });
+
   it('leaves a dim, noisy, blank sheet white', async () => {
     expect(measureInkShare(await scanSheet('#666', [], { noise: 12 }), A4_BOX)).toBe(0);
   });

@@ -116,8 +116,12 @@ function isInk(mark: Int32Array, page: GreyImage, grid: PageGrid, levels: InkLev
   const isSmall = mark.length <= MAX_DOT_AREA * cellSize ** 2;
   const quarterCell = Math.round(cellSize / 4);
   return mark.some((index) => {
-    const row = Math.floor(index / page.width / cellSize);
-    const cell = row * background.width + Math.floor((index % page.width) / cellSize);
+    const x = index % page.width;
+    const y = (index - x) / page.width;
+    // A mark that stays within a cell of the border is a sliver of desk.
+    if (Math.min(x, y, page.width - 1 - x, page.height - 1 - y) < cellSize) return false;
+
+    const cell = Math.floor(y / cellSize) * background.width + Math.floor(x / cellSize);
     const paper = levels.paperLevels[cell];
     const contrast = paper - page.pixels[index];
     if (contrast < (isSmall ? MIN_SMALL_MARK_CONTRAST : MIN_MARK_CONTRAST)) return false;
