@@ -12,7 +12,7 @@ import { createEmulatorProject } from './emulator-project';
 const READY_PATTERN = /All emulators ready/;
 const LOAD_FAILURE_PATTERN = /Failed to load function definition/;
 /** After start-up the CLI logs two lines a request, so only problems are printed. */
-const PROBLEM_PATTERN = /⚠(?!.*Java version)|Error:|"severity":"(WARNING|ERROR)"/;
+const PROBLEM_PATTERN = /⚠(?!.*version)|Error:|"severity":"(WARNING|ERROR)"/;
 
 function getCliArguments({ dataDirectory, shouldKeepData }: BackendOptions): string[] {
   const exportDirectory = join(dataDirectory, 'emulators');

@@ -22,6 +22,14 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'bare', expoConfig: jest.requireActual('@/app.config').default },
 }));
+// The preset lacks the class-based API.
+jest.mock('expo-contacts', () => ({
+  Contact: { getAllDetails: jest.fn(), presentAccessPicker: jest.fn() },
+  ContactField: {},
+  ContactsSortOrder: {},
+  getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
+  requestPermissionsAsync: jest.fn(),
+}));
 
 configure({ asyncUtilTimeout: 10_000 });
 
