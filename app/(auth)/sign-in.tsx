@@ -7,6 +7,8 @@ import { useAuthStore } from '@/hooks/use-auth-store';
 
 /** Only a path inside the app: `//host` and `/\host` would leave the website. */
 const INTERNAL_PATH_PATTERN = /^\/[\w?]/;
+/** The tabs are the anchor themselves. With `withAnchor`, a link to one would open the first. */
+const TAB_PATH_PATTERN = /^\/(sent|archive|settings)?(\?|$)/;
 
 export default function SignInRoute(): ReactNode {
   const authState = useAuthStore((store) => store.authState);
@@ -15,5 +17,6 @@ export default function SignInRoute(): ReactNode {
   if (authState.status === 'signed_out') {
     return <SignInScreen hasSessionExpired={authState.reason === 'expired'} />;
   }
-  return <Redirect href={(INTERNAL_PATH_PATTERN.test(next) ? next : '/') as Href} withAnchor />;
+  const href = INTERNAL_PATH_PATTERN.test(next) ? next : '/';
+  return <Redirect href={href as Href} withAnchor={!TAB_PATH_PATTERN.test(href)} />;
 }

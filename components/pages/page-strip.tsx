@@ -14,7 +14,8 @@ import { localizeDigits } from '@/utils/format-number';
 
 import { PageImage } from './page-image';
 
-const ITEM_WIDTH = 56;
+const ITEM_SIZE = { width: 64, height: 88 };
+const MAX_NUMBER_FONT_SCALE = 1.3;
 const THUMBNAIL_BOUNDS = { width: 40, height: 56 };
 
 export interface PageSelectionProps {
@@ -23,11 +24,21 @@ export interface PageSelectionProps {
   onPageIndexChange(pageIndex: number): void;
 }
 
-/** A row of thumbnails that keeps the current page in view. */
-export function PageStrip({ pages, pageIndex, onPageIndexChange }: PageSelectionProps): ReactNode {
+interface PageStripProps extends PageSelectionProps {
+  isVertical: boolean;
+}
+
+/** A row or column of thumbnails that keeps the current page in view. */
+export function PageStrip({
+  pages,
+  pageIndex,
+  onPageIndexChange,
+  isVertical,
+}: PageStripProps): ReactNode {
   const styles = useStyles();
   const { t, language } = useLocale();
   const listRef = useRef<FlatList<Page>>(null);
+  const itemLength = isVertical ? ITEM_SIZE.height : ITEM_SIZE.width;
 
   useEffect(() => {
     listRef.current?.scrollToIndex({ index: pageIndex, viewPosition: 0.5 });
@@ -38,14 +49,14 @@ export function PageStrip({ pages, pageIndex, onPageIndexChange }: PageSelection
     <DirectionView direction="ltr">
       <FlatList
         ref={listRef}
-        horizontal
+        horizontal={!isVertical}
         data={pages}
         extraData={pageIndex}
         keyExtractor={(_page, index) => String(index)}
         getItemLayout={(_pages, index) => ({
           index,
-          length: ITEM_WIDTH,
-          offset: index * ITEM_WIDTH,
+          length: itemLength,
+          offset: index * itemLength,
         })}
         contentContainerStyle={styles.content}
         renderItem={({ item: page, index }) => (
@@ -65,7 +76,11 @@ export function PageStrip({ pages, pageIndex, onPageIndexChange }: PageSelection
                 ]}
               />
             </View>
-            <Text variant="caption" color={index === pageIndex ? 'good' : 'secondInk'}>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+              color={index === pageIndex ? 'good' : 'secondInk'}
+            >
               {localizeDigits(index + 1, language)}
             </Text>
           </Touchable>
@@ -79,11 +94,10 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     content: { flexGrow: 1, justifyContent: 'center' },
     item: {
-      width: ITEM_WIDTH,
+      ...ITEM_SIZE,
+      justifyContent: 'center',
       alignItems: 'center',
       gap: SPACE.xxs,
-      paddingTop: SPACE.xs,
-      paddingBottom: SPACE.xxs,
       borderRadius: SPACE.xs,
       outlineOffset: -3,
     },

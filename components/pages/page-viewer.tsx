@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
@@ -16,11 +16,14 @@ interface PageViewerProps extends PageSelectionProps {
   rotation?: Rotation;
 }
 
-/** Fills its parent with the zoomable page at `pageIndex`, above a strip of all pages. */
+/** Fills its parent with the zoomable page at `pageIndex`, and a strip of all pages. */
 export function PageViewer({ rotation, ...selection }: PageViewerProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
   const { pages, pageIndex, onPageIndexChange } = selection;
+  const { width, height } = useWindowDimensions();
+  // Height is what limits the page in landscape, so the strip moves beside it.
+  const isLandscape = width > height;
   const page = pages[pageIndex];
   const { isPending, error, refetch } = useFileUri(page.imageUrl);
 
@@ -29,7 +32,7 @@ export function PageViewer({ rotation, ...selection }: PageViewerProps): ReactNo
   }
 
   return (
-    <View style={[styles.fill, styles.backdrop]}>
+    <View style={[styles.fill, styles.backdrop, isLandscape && styles.row]}>
       <View style={styles.fill}>
         <ZoomablePage
           apiPath={page.imageUrl}
@@ -44,7 +47,9 @@ export function PageViewer({ rotation, ...selection }: PageViewerProps): ReactNo
           </View>
         )}
       </View>
-      {pages.length > 1 && <PageStrip {...selection} />}
+      {pages.length > 1 && (
+        <PageStrip key={String(isLandscape)} {...selection} isVertical={isLandscape} />
+      )}
     </View>
   );
 }
@@ -52,6 +57,7 @@ export function PageViewer({ rotation, ...selection }: PageViewerProps): ReactNo
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     fill: { flex: 1 },
+    row: { flexDirection: 'row' },
     backdrop: { backgroundColor: colors.divider },
   }),
 );
