@@ -30,6 +30,11 @@ jest.mock('expo-contacts', () => ({
   getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
   requestPermissionsAsync: jest.fn(),
 }));
+// expo-router's testing library installs this mock, which lacks the hook that every sheet uses.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 
 configure({ asyncUtilTimeout: 10_000 });
 
