@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/layout';
@@ -33,7 +32,6 @@ export function Overlay({
   const colors = useColors();
   const { direction } = useLocale();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
@@ -41,7 +39,8 @@ export function Overlay({
       navigationBarTranslucent
       aria-label={label}
       visible={isVisible}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // A fade moves nothing, so it also suits reduced motion.
+      animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       onDismiss={onDismiss}
