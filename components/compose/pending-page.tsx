@@ -4,15 +4,18 @@ import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } f
 import { Image } from 'expo-image';
 
 import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
 import { FAX_PAPER_COLOR } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/contexts/color-scheme-context';
 import { useDraft } from '@/contexts/draft-context';
-import { findPage } from '@/domain/draft/draft';
+import { type DraftSource, findPage } from '@/domain/draft/draft';
 import { FAX_PAGE_ASPECT_RATIO } from '@/domain/fax-page';
 import type { Rotation } from '@/domain/models/primitives';
 import { useBasePageImage, useDraftFileUri } from '@/hooks/use-draft-images';
 import type { PageView } from '@/services/drafts/page-views';
+
+const MAX_NAME_LENGTH = 100;
 
 /** Turns a layer as the server does, shrinking it to fit after a quarter turn. */
 function getTurnStyle(rotation: Rotation): StyleProp<ViewStyle> {
@@ -20,13 +23,30 @@ function getTurnStyle(rotation: Rotation): StyleProp<ViewStyle> {
   return [StyleSheet.absoluteFill, { transform: [{ rotate: `${rotation}deg` }, { scale }] }];
 }
 
+function getSourceName(source: DraftSource | null): string {
+  if (source?.kind === 'file') return source.fileName;
+  return source?.kind === 'text' ? source.text.trim().slice(0, MAX_NAME_LENGTH) : '';
+}
+
 /** Stacks what the device has of a page, so a scan and its signature show while offline. */
-function LocalPageLayers({ pageId }: { pageId: string }): ReactNode {
+function LocalPageLayers({ view }: { view: PageView }): ReactNode {
   const styles = useStyles();
-  const page = findPage(useDraft(), pageId);
-  const baseImage = useBasePageImage(pageId);
+  const page = findPage(useDraft(), view.id);
+  const baseImage = useBasePageImage(view.id);
   const overlayUri = useDraftFileUri(page?.edit?.overlay.id ?? null);
-  if (!page || !baseImage) return null;
+  if (!page || !baseImage) {
+    return (
+      <Text
+        variant="caption"
+        color="secondInk"
+        isCentered
+        numberOfLines={1}
+        style={styles.sourceName}
+      >
+        {getSourceName(view.source)}
+      </Text>
+    );
+  }
 
   const { uri, isLocalPreview } = baseImage;
   // A disk cache would outlive sign-out.
@@ -65,10 +85,10 @@ interface PendingPageProps {
 export function PendingPage({ view, style }: PendingPageProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { id, status, uploadProgress = 0 } = view;
+  const { status, uploadProgress = 0 } = view;
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <LocalPageLayers pageId={id} />
+      <LocalPageLayers view={view} />
       {status === 'uploading' ? (
         <View style={styles.track}>
           <View style={[styles.progress, { width: `${uploadProgress * 100}%` }]} />
@@ -100,6 +120,7 @@ const useStyles = createThemedStyles((colors) =>
     paper: { backgroundColor: FAX_PAPER_COLOR },
     // An overlay captured in a browser has an opaque white background.
     overlay: { mixBlendMode: 'multiply' },
+    sourceName: { position: 'absolute', top: SPACE.xxs, start: SPACE.xxs, end: SPACE.xxs },
     badge: { padding: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: colors.raised },
     track: {
       width: '70%',

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ContactsPicker } from '@/components/contacts/contacts-picker';
 import { Field } from '@/components/ui/field';
@@ -71,6 +71,8 @@ export function RecipientField(): ReactNode {
         onChangeText={(text) =>
           changeDraft((current) => setRecipientText(current, text, defaultCountry))
         }
+        // In a browser, Enter leads on to the next number. On a phone, Done closes the keypad.
+        blurOnSubmit={Platform.OS !== 'web'}
         onSubmitEditing={commitText}
         header={
           <NumberChips

@@ -17,7 +17,7 @@ const UNUSED_FILE_LIFETIME_MS = HOUR_MS;
 export async function saveDraft({ values }: Session, store: DraftStore): Promise<void> {
   try {
     await values.writeValue(DRAFT_KEY, store.getState().draft);
-    store.setState({ hasSaveFailed: false });
+    if (store.getState().hasSaveFailed) store.setState({ hasSaveFailed: false });
   } catch {
     store.setState({ hasSaveFailed: true });
   }

@@ -256,6 +256,7 @@ test('a fax is written and sent by keyboard alone', async ({ page, user: _user }
   await pressButton('New fax');
   await tabTo(page, getRecipientField(page));
   await page.keyboard.type('021 5555 0100\n');
+  await expect(getRecipientField(page)).toBeFocused();
   await pressButton('Text page');
   await expect(page.getByRole('textbox', { name: 'Text' })).toBeFocused();
   await page.keyboard.type('Sent without a mouse');
