@@ -18,6 +18,10 @@ import { PAGE_WIDTH_MM, getItemSize } from '@/domain/editor/items';
 const KEY_STEP_MM = 0.5;
 const OUTLINE_GAP = 3;
 const KNOB_SIZE = 18;
+/** From the item's centre, so that a small item can still be grabbed. */
+const MIN_KNOB_DISTANCE = 16;
+/** Full-size targets would cover the neighbouring fields of a form. */
+const UNSELECTED_TARGET_SIZE = 24;
 
 interface ItemFrameProps {
   item: EditItem;
@@ -45,8 +49,13 @@ export function ItemFrame({
   const height = item.h * pageRect.height;
   const corner = { x: origin.x + width, y: origin.y + height };
   const outlineSize = { width: width + 2 * OUTLINE_GAP, height: height + 2 * OUTLINE_GAP };
-  const targetWidth = Math.max(outlineSize.width, MIN_TARGET_SIZE);
-  const targetHeight = Math.max(outlineSize.height, MIN_TARGET_SIZE);
+  const minTargetSize = isSelected ? MIN_TARGET_SIZE : UNSELECTED_TARGET_SIZE;
+  const targetWidth = Math.max(outlineSize.width, minTargetSize);
+  const targetHeight = Math.max(outlineSize.height, minTargetSize);
+  const knobPosition = {
+    left: Math.max(corner.x, origin.x + width / 2 + MIN_KNOB_DISTANCE),
+    top: corner.y,
+  };
   const dragProps = {
     onDragStart: (): void => dispatch({ type: 'startDrag', id }),
     onDragEnd: (): void => dispatch({ type: 'endDrag' }),
@@ -121,7 +130,7 @@ export function ItemFrame({
           {...dragProps}
           position={corner}
           onMove={resizeToCorner}
-          style={[styles.resizeTarget, styles.raised, { left: corner.x, top: corner.y }]}
+          style={[styles.resizeTarget, styles.raised, knobPosition]}
         >
           <View style={styles.knob} />
         </DragHandle>
@@ -144,7 +153,7 @@ const styles = StyleSheet.create({
   raised: { zIndex: 1 },
   outline: { borderRadius: RADIUS.page, borderWidth: 1, borderColor: PALETTES.light.border },
   selectedOutline: { borderWidth: OUTLINE_WIDTH, borderColor: PALETTES.light.moss },
-  // Extends away from the item, so that a small item can still be grabbed.
+  // Extends away from the item.
   resizeTarget: {
     position: 'absolute',
     width: MIN_TARGET_SIZE,

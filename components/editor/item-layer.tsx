@@ -18,8 +18,8 @@ const LATIN_LINE_HEIGHT_RATIO = 1.3;
 /** A thinner line would break up when the page is reduced to black and white. */
 const MIN_STROKE_FAX_PIXELS = 2;
 const ARABIC_SCRIPT_PATTERN = /\p{Script=Arabic}/u;
-/** Letters, marks and the zero-width non-joiner, but no digits or punctuation. */
-const ARABIC_WORD_PATTERN = /([\u0621-\u065f\u066e-\u06d3\u200c]+)/;
+/** Letters and marks, but no digits, punctuation or zero-width non-joiners. */
+const ARABIC_WORD_PATTERN = /([\u0621-\u065f\u066e-\u06d3]+)/;
 
 /**
  * The size in layout units of a page with one device pixel for each column of the fax. Its pixels
@@ -55,7 +55,7 @@ function ItemText({ text, fontSize, onLayout }: ItemTextProps): ReactNode {
         textAlign: direction === 'rtl' ? 'right' : 'left',
       }}
     >
-      {/* The web's capture unjoins a Persian word that touches a digit in the same text node. */}
+      {/* The web's capture keeps Persian letters joined only in a text node of their own. */}
       {text.split(ARABIC_WORD_PATTERN)}
     </Text>
   );

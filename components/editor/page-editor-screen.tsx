@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/layout';
 import { useDraft, useDraftActions } from '@/contexts/draft-context';
 import { useLocale } from '@/contexts/locale-context';
+import { hasErrorCode } from '@/domain/api/errors';
 import { type DraftPage, findPage } from '@/domain/draft/draft';
 import { createEditorState, reduceEditorState } from '@/domain/editor/editor-state';
 import { isItemOverflowing } from '@/domain/editor/items';
@@ -54,6 +55,9 @@ function PageEditor({ page }: { page: DraftPage }): ReactNode {
     },
     onSuccess: () => exitWithoutAsking(closeEditor),
   });
+  const saveErrorKey = hasErrorCode(saveEdit.error, 'offline')
+    ? 'errors.offline'
+    : 'editor.saveFailed';
 
   return (
     <Screen
@@ -75,7 +79,7 @@ function PageEditor({ page }: { page: DraftPage }): ReactNode {
           <Banner
             isFullWidth
             variant="error"
-            message={t(hasOverflow ? 'editor.textOverflow' : 'editor.saveFailed')}
+            message={t(hasOverflow ? 'editor.textOverflow' : saveErrorKey)}
           />
         )
       }

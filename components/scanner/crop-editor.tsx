@@ -87,7 +87,7 @@ export function CropEditor({
                 }}
                 onDragStart={() => setDraggedIndex(index)}
                 onDragEnd={() => setDraggedIndex(null)}
-                onFocus={() => setActiveIndex(index)}
+                onStep={() => setActiveIndex(index)}
                 onBlur={() => setActiveIndex(null)}
                 style={[styles.handle, { left: position.x, top: position.y }]}
               >

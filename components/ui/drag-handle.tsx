@@ -58,7 +58,7 @@ export function DragHandle({
   ...viewProps
 }: DragHandleProps): ReactNode {
   const { t } = useLocale();
-  const grabOffset = useSharedValue<Point>({ x: 0, y: 0 });
+  const grabOffset = useSharedValue<Point | null>(null);
 
   const moveActions = DIRECTIONS.map(({ name, key, x, y }): HandleAction => ({
     name,
@@ -86,7 +86,7 @@ export function DragHandle({
   // Window coordinates are used because the view itself moves under the pointer.
   function followPointer(pointer: { absoluteX: number; absoluteY: number }): void {
     const offset = grabOffset.get();
-    onMove({ x: pointer.absoluteX + offset.x, y: pointer.absoluteY + offset.y });
+    if (offset) onMove({ x: pointer.absoluteX + offset.x, y: pointer.absoluteY + offset.y });
   }
 
   const dragGesture = Gesture.Pan()
@@ -99,7 +99,10 @@ export function DragHandle({
     })
     .onStart(followPointer)
     .onUpdate(followPointer)
-    .onFinalize(() => onDragEnd());
+    .onFinalize(() => {
+      grabOffset.set(null);
+      onDragEnd();
+    });
   const doubleTapGesture = Gesture.Tap()
     .runOnJS(true)
     .numberOfTaps(2)
