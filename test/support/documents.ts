@@ -11,6 +11,7 @@ import { prepareDocument } from '@/functions/src/documents/documents';
 import type { ServerContext } from '@/functions/src/platform/server-context';
 
 import type { ApiUser } from './api-user';
+import { retryWhileBusy } from './page-retry';
 
 const LINES_PER_TEXT_PAGE = 38;
 
@@ -50,11 +51,13 @@ export async function renderSource(user: ApiUser, source: PageSource, rotation: 
   const pages: Page[] = [];
   let pageCount = 1;
   while (pages.length < pageCount) {
-    const batch = await user.call('renderPages', {
-      source,
-      rotation,
-      firstPageIndex: pages.length,
-    });
+    const batch = await retryWhileBusy(() =>
+      user.call('renderPages', {
+        source,
+        rotation,
+        firstPageIndex: pages.length,
+      }),
+    );
     pageCount = batch.sourcePageCount;
     pages.push(...batch.pages);
   }

@@ -10,6 +10,8 @@ import { renderReceivedTiff } from '@/functions/src/rendering/render-received-ti
 import type { Renderer } from '@/functions/src/rendering/renderer';
 import { createSourceFile } from '@/functions/src/rendering/source-file';
 
+import { retryWhileBusy } from './page-retry';
+
 /** Renders the first page and then the rest in batches, as the app does. */
 export async function convertAttachment(
   renderer: Renderer,
@@ -18,18 +20,22 @@ export async function convertAttachment(
 ) {
   assertByteCount(bytes.length);
   const file = createSourceFile(randomUUID(), [bytes]);
-  const { pages, sourcePageCount } = await renderFile(renderer, file, {
-    rotation,
-    firstPageIndex: 0,
-    pageLimit: 1,
-  });
+  const { pages, sourcePageCount } = await retryWhileBusy(() =>
+    renderFile(renderer, file, {
+      rotation,
+      firstPageIndex: 0,
+      pageLimit: 1,
+    }),
+  );
   onFirstPage?.();
   while (pages.length < sourcePageCount) {
-    const batch = await renderFile(renderer, file, {
-      rotation,
-      firstPageIndex: pages.length,
-      pageLimit: MAX_RENDER_BATCH_SIZE,
-    });
+    const batch = await retryWhileBusy(() =>
+      renderFile(renderer, file, {
+        rotation,
+        firstPageIndex: pages.length,
+        pageLimit: MAX_RENDER_BATCH_SIZE,
+      }),
+    );
     pages.push(...batch.pages);
   }
   return pages;

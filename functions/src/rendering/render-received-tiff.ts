@@ -2,7 +2,6 @@ import { hasErrorCode } from '@/domain/api/errors';
 import { MINUTE_MS } from '@/domain/limits';
 
 import type { EncodedPage } from './encoded-page';
-import { endTiffAfter } from './formats/tiff-directories';
 import { MAX_RECEIVED_PAGE_COUNT } from './render-limits';
 import type { Renderer } from './renderer';
 import type { SourceFile } from './source-file';
@@ -33,9 +32,6 @@ export async function renderReceivedTiff(
     [bytes, MAX_RECEIVED_PAGE_COUNT],
     options,
   );
-  const lastDirectory = listing.directories.at(-1);
-  // libvips refuses every page of a file whose chain of directories breaks off.
-  if (lastDirectory) endTiffAfter(bytes, lastDirectory);
   const pageGroups = await Promise.all(
     listing.directories.map((directory) =>
       renderer.runTask('renderReceivedPage', [bytes, directory], options).catch(skipUnreadablePage),

@@ -22,6 +22,8 @@ function createSlowPdf() {
 }
 
 test('a slow file times out without holding up another file', async () => {
+  // Start the workers first, so that their start-up does not decide the order.
+  await convertAttachment(renderer, readFixture('awkward/mixed-sizes.pdf'));
   const outcomes: unknown[] = [];
   const slowConversion = convertAttachment(renderer, await createSlowPdf()).catch((error) =>
     outcomes.push(error.code),

@@ -31,6 +31,8 @@ export function createWorkerPool(workerPath: string, workerCount: number): Worke
     idleTimeout: IDLE_TIMEOUT_MS,
     // A worker that blocks between tasks cannot free the buffers of the last one.
     atomics: 'disabled',
+    // A small young generation makes V8 free discarded page buffers sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 3 },
   });
   // Tasks queue here and not in piscina, so that TASK_TIMEOUT_MS excludes the wait.
   const limitConcurrency = pLimit(workerCount);

@@ -19,8 +19,6 @@ export interface TiffDirectory {
   height: number;
   /** The physical height of a pixel over its width. */
   pixelHeightRatio: number;
-  /** Where the file stores the four-byte offset of the next directory. */
-  linkOffset: number;
 }
 
 export interface TiffListing {
@@ -51,8 +49,8 @@ class TiffReader {
     return this.view.getUint32(offset, this.isLittleEndian);
   }
 
-  getLinkOffset(directoryOffset: number): number {
-    return directoryOffset + 2 + this.readShort(directoryOffset) * FIELD_BYTES;
+  readNextDirectoryOffset(directoryOffset: number): number {
+    return this.readLong(directoryOffset + 2 + this.readShort(directoryOffset) * FIELD_BYTES);
   }
 
   /** Returns the last value of a field, or 0 when the directory lacks it. */
@@ -89,13 +87,7 @@ function readDirectory(reader: TiffReader, offset: number, index: number): TiffD
   }
   const ratio = readField(Tag.xResolution) / readField(Tag.yResolution);
   const isValidRatio = ratio >= 1 / MAX_PIXEL_ELONGATION && ratio <= MAX_PIXEL_ELONGATION;
-  return {
-    index,
-    width,
-    height,
-    pixelHeightRatio: isValidRatio ? ratio : FAX_DPI_X / FAX_DPI_Y,
-    linkOffset: reader.getLinkOffset(offset),
-  };
+  return { index, width, height, pixelHeightRatio: isValidRatio ? ratio : FAX_DPI_X / FAX_DPI_Y };
 }
 
 /** Lists up to `maxCount` pages. A file that is not a TIFF has none. */
@@ -107,18 +99,13 @@ export function listTiffDirectories(bytes: Uint8Array, maxCount: number): TiffLi
     let offset = reader.readShort(2) === TIFF_MAGIC_NUMBER ? reader.readLong(4) : 0;
     while (offset >= HEADER_BYTES && !visitedOffsets.has(offset) && directories.length < maxCount) {
       visitedOffsets.add(offset);
-      const directory = readDirectory(reader, offset, directories.length);
-      offset = reader.readLong(directory.linkOffset);
-      directories.push(directory);
+      const nextOffset = reader.readNextDirectoryOffset(offset);
+      directories.push(readDirectory(reader, offset, directories.length));
+      offset = nextOffset;
     }
     return { directories, isTruncated: offset !== 0 };
   } catch (error) {
     if (!(error instanceof RangeError)) throw error;
     return { directories, isTruncated: true };
   }
-}
-
-/** Makes `directory` the last page of the file, in place. */
-export function endTiffAfter(bytes: Uint8Array, { linkOffset }: TiffDirectory): void {
-  bytes.fill(0, linkOffset, linkOffset + 4);
 }

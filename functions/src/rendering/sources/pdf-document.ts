@@ -9,7 +9,7 @@ import { HeapLimitError, loadPdfium } from './pdfium';
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
 /** A WebAssembly heap never shrinks, so an instance that outgrows this is discarded. */
-const MAX_RETAINED_HEAP_BYTES = 128 * MEGABYTE;
+const MAX_RETAINED_HEAP_BYTES = 64 * MEGABYTE;
 
 export interface OpenPdf {
   library: WrappedPdfiumModule;

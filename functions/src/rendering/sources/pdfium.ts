@@ -7,6 +7,8 @@ import { MAX_PDF_HEAP_BYTES } from '../render-limits';
 /** The instance that throws this is unusable afterwards. */
 export class HeapLimitError extends Error {}
 
+let compiledModule: WebAssembly.Module | undefined;
+
 /** Throws instead of failing the allocation, after which PDFium would silently omit an image. */
 function limitHeapGrowth(imports: WebAssembly.Imports): WebAssembly.Imports {
   const resizeHeap = imports.env.emscripten_resize_heap as (byteCount: number) => boolean;
@@ -21,9 +23,8 @@ function limitHeapGrowth(imports: WebAssembly.Imports): WebAssembly.Imports {
 
 /** Starts a PDFium instance with a heap of its own. */
 export async function loadPdfium(): Promise<WrappedPdfiumModule> {
-  const wasmModule = await WebAssembly.compile(
-    await readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
-  );
+  const wasmPath = require.resolve('@embedpdf/pdfium/pdfium.wasm');
+  const wasmModule = (compiledModule ??= await WebAssembly.compile(await readFile(wasmPath)));
   const library = await init({
     instantiateWasm(imports, receiveInstance) {
       const instance = new WebAssembly.Instance(wasmModule, limitHeapGrowth(imports));

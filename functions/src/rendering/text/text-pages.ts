@@ -1,9 +1,11 @@
 import type { GreyImage } from '@/imaging/image';
 
+import { assertPageCount } from '../render-limits';
 import { BODY_WIDTH, paginateColumn, stackBlocks } from './sheet';
 import { renderTextBlock, splitParagraphs } from './text-block';
 
 const TEXT_STYLE = { sizePt: 12, width: BODY_WIDTH };
+const MAX_LINES_PER_PAGE = 39;
 // Cairo draws at most 32,767 rows, about 600 lines, so long text is rendered in chunks.
 const MAX_CHUNK_LENGTH = 4000;
 const MAX_CHUNK_PARAGRAPH_COUNT = 80;
@@ -17,6 +19,8 @@ function* splitIntoChunks(text: string): Generator<string> {
   const paragraphs = splitParagraphs(text.trimEnd()).flatMap(
     (paragraph) => paragraph.match(PARAGRAPH_PART_PATTERN) ?? [''],
   );
+  // Each paragraph takes at least a line, so most overlong texts are refused before any is drawn.
+  assertPageCount(Math.ceil(paragraphs.length / MAX_LINES_PER_PAGE));
   let chunk: string[] = [];
   let chunkLength = 0;
   for (const paragraph of paragraphs) {
