@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { MINUTE_MS, UPLOAD_CHUNK_BYTES } from '@/domain/limits';
 import { TEST_NUMBERS } from '@/test/carrier/fake-numbers';
 
+import { getFaxRows } from './support/archive';
 import {
   addTextPage,
   attachFiles,
@@ -30,10 +31,6 @@ async function fillDraft(page: Page, filePath = ONE_PAGE_PDF) {
 
 async function countSentFaxes(user: TestUser) {
   return (await user.call('listFaxes', { filters: { direction: 'sent' } })).entries.length;
-}
-
-function getSentRows(page: Page) {
-  return page.getByTestId('sent-list').getByTestId(/^fax-row/);
 }
 
 function decodePixels(png: Buffer) {
@@ -108,10 +105,10 @@ test.describe('from an open Compose', () => {
       await page.getByRole('button', { name: 'Back' }).click();
     }
     await getSendButton(page).click();
-    await expect(getSentRows(page)).toContainText('Sending');
+    await expect(getFaxRows(page, 'sent')).toContainText('Sending');
     await expect.poll(() => listCallsFrom(user.faxNumber)).toHaveLength(1);
     await advanceServerClock(10 * MINUTE_MS);
-    await expect(getSentRows(page)).toContainText('Delivered');
+    await expect(getFaxRows(page, 'sent')).toContainText('Delivered');
 
     const [call] = await listCallsFrom(user.faxNumber);
     for (const [pageIndex, preview] of previews.entries()) {
@@ -200,7 +197,7 @@ test.describe('from an open Compose', () => {
 
     await context.setOffline(false);
     await getSendButton(page).click();
-    await expect(getSentRows(page)).toContainText('2 pages');
+    await expect(getFaxRows(page, 'sent')).toContainText('2 pages');
   });
 
   test('a 401 returns to Sign-in and keeps the draft', async ({ page, user }) => {
@@ -226,7 +223,7 @@ test.describe('from an open Compose', () => {
     await getSendButton(page).click();
     await page.getByRole('button', { name: 'Try again' }).click();
 
-    await expect(getSentRows(page)).toHaveCount(1);
+    await expect(getFaxRows(page, 'sent')).toHaveCount(1);
     expect(await countSentFaxes(user)).toBe(1);
   });
 
@@ -263,5 +260,5 @@ test('a fax is written and sent by keyboard alone', async ({ page, user: _user }
   await pressButton('Done');
   await pressButton('Send');
 
-  await expect(getSentRows(page)).toContainText('021 5555 0100');
+  await expect(getFaxRows(page, 'sent')).toContainText('021 5555 0100');
 });
