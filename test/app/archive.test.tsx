@@ -9,8 +9,15 @@ import {
   createReceivedEntry,
   createSentEntry,
 } from './support/archive-fixtures';
+import type { Entry } from '@/domain/models/entry';
 import { FakeArchiveServer } from './support/fake-archive-server';
 import { renderApp } from './support/render-app';
+
+/** A list has no size under Jest and would page to its end, so later pages never arrive. */
+function renderFirstPage(url: string, entries: Entry[]) {
+  const { api } = new FakeArchiveServer(entries);
+  renderApp(url, { api: { ...api, listFaxes: (request) => (request.cursor ? new Promise(() => {}) : api.listFaxes(request)) } });
+}
 
 async function pressButton(name: string) {
   fireEvent.press(await screen.findByLabelText(name));
@@ -23,13 +30,13 @@ async function searchByNumber(text: string) {
 
 test('search in Persian digits finds a fax beyond the loaded rows', async () => {
   const oldEntry = createReceivedEntry('old', { createdAt: 1, numbers: ['+983135550177'] });
-  renderApp('/', new FakeArchiveServer([...createReceivedEntries(40), oldEntry]));
+  renderFirstPage('/', [...createReceivedEntries(40), oldEntry]);
   await searchByNumber('\u202a۰۳۱ ۳۵۵۵');
   expect(await screen.findByText('031 3555 0177')).toBeOnTheScreen();
 });
 
 test('offline, a search says that it covers only saved faxes', async () => {
-  renderApp('/archive', new FakeArchiveServer(createReceivedEntries(40)));
+  renderFirstPage('/archive', createReceivedEntries(40));
   await screen.findByTestId('fax-row-fax-0');
   act(() => onlineManager.setOnline(false));
   await searchByNumber('999');
