@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/contexts/color-scheme-context';
 import { useLocale } from '@/contexts/locale-context';
 import { getPageAspectRatio } from '@/domain/fax-page';
 import type { Page } from '@/domain/models/document';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { fitSize } from '@/imaging/resize';
 import { localizeDigits } from '@/utils/format-number';
 
@@ -38,17 +39,19 @@ export function PageStrip({
   const styles = useStyles();
   const { t, language } = useLocale();
   const listRef = useRef<FlatList<Page>>(null);
+  const [stripSize, handleLayout] = useLayoutSize();
   const itemLength = isVertical ? ITEM_SIZE.height : ITEM_SIZE.width;
 
   useEffect(() => {
-    listRef.current?.scrollToIndex({ index: pageIndex, viewPosition: 0.5 });
-  }, [pageIndex]);
+    if (stripSize) listRef.current?.scrollToIndex({ index: pageIndex, viewPosition: 0.5 });
+  }, [pageIndex, stripSize]);
 
   return (
     // FlatList computes offsets from the system's direction, which the app's language does not set.
     <DirectionView direction="ltr">
       <FlatList
         ref={listRef}
+        onLayout={handleLayout}
         horizontal={!isVertical}
         data={pages}
         extraData={pageIndex}

@@ -28,9 +28,10 @@ export function ActionMenu({ isVisible, title, actions, onClose }: ActionMenuPro
 
   function chooseAction(action: MenuAction): void {
     onClose();
-    // iOS cannot present a sheet, picker or share panel while this one is still closing.
-    if (Platform.OS === 'ios') pendingAction.current = action;
-    else action.onPress();
+    // iOS cannot present a sheet, picker or share panel while this one is still closing, and a
+    // browser would take the focus back from it. Android has no `onDismiss`.
+    if (Platform.OS === 'android') action.onPress();
+    else pendingAction.current = action;
   }
 
   function runPendingAction(): void {

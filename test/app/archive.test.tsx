@@ -3,20 +3,26 @@ import { RefreshControl } from 'react-native';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { Entry } from '@/domain/models/entry';
+
 import {
   createFax,
   createReceivedEntries,
   createReceivedEntry,
   createSentEntry,
 } from './support/archive-fixtures';
-import type { Entry } from '@/domain/models/entry';
 import { FakeArchiveServer } from './support/fake-archive-server';
 import { renderApp } from './support/render-app';
 
 /** A list has no size under Jest and would page to its end, so later pages never arrive. */
 function renderFirstPage(url: string, entries: Entry[]) {
   const { api } = new FakeArchiveServer(entries);
-  renderApp(url, { api: { ...api, listFaxes: (request) => (request.cursor ? new Promise(() => {}) : api.listFaxes(request)) } });
+  renderApp(url, {
+    api: {
+      ...api,
+      listFaxes: (request) => (request.cursor ? new Promise(() => {}) : api.listFaxes(request)),
+    },
+  });
 }
 
 async function pressButton(name: string) {

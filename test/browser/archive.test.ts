@@ -92,6 +92,20 @@ test('the viewer zooms, turns and rotates pages', async ({ page, user }) => {
   }).toPass();
 });
 
+test('a note is typed straight from the menu and reaches the server', async ({ page, user }) => {
+  await sendInboundFax(user.faxNumber, { pageCount: 1 });
+  await getFaxRows(page, 'inbox').click();
+  await page.getByRole('button', { name: 'More actions' }).press('Enter');
+  await page.getByRole('button', { name: 'Add a note' }).click();
+  await expect(page.getByRole('button', { name: 'Mark as unread' })).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'Note' })).toBeFocused();
+  await page.keyboard.type('Call them back');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect
+    .poll(async () => (await user.call('listFaxes', {})).entries[0].note)
+    .toBe('Call them back');
+});
+
 test('a list keeps its scroll position while a fax is open', async ({ page, user }) => {
   await page.setViewportSize({ width: 390, height: 400 });
   await sendInboundFax(user.faxNumber);

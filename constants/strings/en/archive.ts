@@ -21,7 +21,7 @@ export const archive = {
   empty: {
     inbox: {
       title: 'No faxes received yet',
-      message: 'Share your number. Faxes sent to it arrive here.',
+      message: 'Share your number to receive your first.',
     },
     sent: {
       title: 'No faxes sent yet',
