@@ -33,10 +33,19 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate: Navigate
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !isGuarded) return;
-    const preventUnload = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
-  }, [isGuarded]);
+    const controller = new AbortController();
+    const options = { signal: controller.signal };
+
+    // The browser's Back bypasses `usePreventRemove`, so it is replaced by the router's.
+    function redirectBrowserBack(event: NavigateEvent): void {
+      if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+      event.preventDefault();
+      navigation.goBack();
+    }
+    window.navigation?.addEventListener('navigate', redirectBrowserBack, options);
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), options);
+    return () => controller.abort();
+  }, [isGuarded, navigation]);
 
   // Navigation waits for the render that turns the guard off.
   useEffect(() => {
