@@ -35,6 +35,7 @@ export function useZoomGesture({ zoom, layout, onPageStep }: ZoomInput): Compose
   const isSwiping = useSharedValue(false);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    'worklet';
     isSwiping.set(false);
     const focus = getOffsetFromCenter(focalX, focalY, layout.viewport);
     zoom.set(scaleZoom(zoom.get(), scaleChange, focus, layout));
@@ -45,14 +46,17 @@ export function useZoomGesture({ zoom, layout, onPageStep }: ZoomInput): Compose
     // Leaves the screen's edges to the system's back gesture.
     .hitSlop({ horizontal: -SPACE.lg })
     .onStart(() => {
+      'worklet';
       isSwiping.set(zoom.get().scale === MIN_SCALE);
     })
     .onChange(({ changeX, changeY, translationX }) => {
+      'worklet';
       if (isSwiping.get())
         zoom.set({ scale: MIN_SCALE, x: translationX * SWIPE_FOLLOW_RATIO, y: 0 });
       else zoom.set(panZoom(zoom.get(), { x: changeX, y: changeY }, layout));
     })
     .onEnd(({ translationX, translationY }, isCompleted) => {
+      'worklet';
       if (!isSwiping.get()) return;
       animateZoom(zoom, FITTED_ZOOM);
       const minDistance = Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY));
@@ -65,6 +69,7 @@ export function useZoomGesture({ zoom, layout, onPageStep }: ZoomInput): Compose
     .numberOfTaps(2)
     .maxDistance(SPACE.xl)
     .onStart(({ x, y }) => {
+      'worklet';
       const focus = getOffsetFromCenter(x, y, layout.viewport);
       const isZoomed = zoom.get().scale > MIN_SCALE;
       animateZoom(

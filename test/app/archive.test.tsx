@@ -1,9 +1,7 @@
-import { RefreshControl } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import type { Entry } from '@/domain/models/entry';
 
 import {
   createFax,
@@ -14,16 +12,12 @@ import {
 import { FakeArchiveServer } from './support/fake-archive-server';
 import { renderApp } from './support/render-app';
 
-/** A list has no size under Jest and would page to its end, so later pages never arrive. */
-function renderFirstPage(url: string, entries: Entry[]) {
-  const { api } = new FakeArchiveServer(entries);
-  renderApp(url, {
-    api: {
-      ...api,
-      listFaxes: (request) => (request.cursor ? new Promise(() => {}) : api.listFaxes(request)),
-    },
-  });
-}
+// Views have no size under Jest, and FlashList renders and pages by what it measures.
+beforeAll(() => {
+  jest
+    .spyOn(View.prototype, 'measureLayout')
+    .mockImplementation((_parent, onSuccess) => onSuccess(0, 0, 400, 50));
+});
 
 async function pressButton(name: string) {
   fireEvent.press(await screen.findByLabelText(name));
@@ -36,13 +30,13 @@ async function searchByNumber(text: string) {
 
 test('search in Persian digits finds a fax beyond the loaded rows', async () => {
   const oldEntry = createReceivedEntry('old', { createdAt: 1, numbers: ['+983135550177'] });
-  renderFirstPage('/', [...createReceivedEntries(40), oldEntry]);
+  renderApp('/', new FakeArchiveServer([...createReceivedEntries(40), oldEntry]));
   await searchByNumber('\u202a۰۳۱ ۳۵۵۵');
   expect(await screen.findByText('031 3555 0177')).toBeOnTheScreen();
 });
 
 test('offline, a search says that it covers only saved faxes', async () => {
-  renderFirstPage('/archive', createReceivedEntries(40));
+  renderApp('/archive', new FakeArchiveServer(createReceivedEntries(40)));
   await screen.findByTestId('fax-row-fax-0');
   act(() => onlineManager.setOnline(false));
   await searchByNumber('999');
