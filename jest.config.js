@@ -14,12 +14,18 @@ const ESM_PACKAGES = [
   '@tokenizer',
   '@borewit',
 ];
-const NATIVE_PACKAGES = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@expo',
+/** These need Babel's Expo preset, for Flow and for Expo's own transforms. */
+const BABEL_PACKAGE_PREFIXES = ['react-native', '@react-native', 'expo', '@expo'];
+/** These need no Babel plugin under Jest, and SWC transforms them several times faster. */
+const SWC_PACKAGES = [
+  ...ESM_PACKAGES,
+  'expo-router',
   'standard-navigation',
+  'react-native-gesture-handler',
+  'react-native-reanimated',
+  'react-native-screens',
+  'react-native-svg',
+  'react-native-worklets',
   'firebase',
   '@firebase',
   '@shopify',
@@ -37,24 +43,38 @@ function createNodeProject(displayName, options) {
   };
 }
 
-function createPhoneProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+function createPhoneProject(platform, testMatch) {
+  const swcOptions = {
+    jsc: {
+      target: 'es2022',
+      parser: { syntax: 'typescript', tsx: true },
+      transform: {
+        react: { runtime: 'automatic' },
+        optimizer: { simplify: false, globals: { envs: { EXPO_OS: `'${platform}'` } } },
+      },
+    },
+  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver',
-    testMatch: [
-      '<rootDir>/{components,contexts,hooks,services,dev/client,test/app}/**/*.test.{ts,tsx}',
-    ],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    testMatch,
+    transform: {
+      [`/node_modules/(${SWC_PACKAGES.join('|')})/.+\\.(mjs|js|tsx?)$`]: ['@swc/jest', swcOptions],
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!(${[...NATIVE_PACKAGES, ...ESM_PACKAGES].join('|')}))`,
+      `/node_modules/(?!(${[...BABEL_PACKAGE_PREFIXES, ...SWC_PACKAGES].join('|')}))`,
     ],
     moduleNameMapper,
     modulePathIgnorePatterns,
   };
 }
+
+const SCREEN_TESTS = '<rootDir>/test/app/**/*.test.{ts,tsx}';
+/** These cover code that is the same on both platforms, so one preset runs them. */
+const APP_LOGIC_TESTS =
+  '<rootDir>/{components,contexts,hooks,services,dev/client}/**/*.test.{ts,tsx}';
 
 module.exports = {
   testTimeout: 60_000,
@@ -62,11 +82,11 @@ module.exports = {
     createNodeProject('node', {
       testMatch: [
         '<rootDir>/{domain,imaging,constants,utils,functions,carriers}/**/*.test.ts',
-        '<rootDir>/test/carrier/**/*.test.ts',
+        '<rootDir>/test/{carrier,config}/**/*.test.ts',
       ],
     }),
     createNodeProject('server', { testMatch: ['<rootDir>/test/{server,rules}/**/*.test.ts'] }),
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    createPhoneProject('ios', [SCREEN_TESTS, APP_LOGIC_TESTS]),
+    createPhoneProject('android', [SCREEN_TESTS]),
   ],
 };

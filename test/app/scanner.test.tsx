@@ -25,7 +25,8 @@ beforeEach(() => {
 });
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, busy: false, disabled: false }));
+  const button = await screen.findByRole('button', { name, busy: false, disabled: false });
+  await act(async () => fireEvent.press(button));
 }
 
 async function layOutView(testId: string) {

@@ -1,4 +1,4 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/contexts/services-context';
 import { useAppearanceStore } from '@/hooks/use-appearance-store';
@@ -9,6 +9,10 @@ import type { AppServices } from '@/services/app-services';
 
 import { type FakeApiHandlers, installFakeApi } from './fake-api';
 import { createFakeServices } from './fake-services';
+
+// Loaded at import, so that transforming the app with a cold cache counts against no test's timeout.
+const requireRoute = getMockContext('./app');
+requireRoute.keys().forEach((path) => requireRoute(path));
 
 interface RenderAppOptions {
   api?: FakeApiHandlers;

@@ -32,12 +32,6 @@ jest.mock('expo-contacts', () => ({
   getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
   requestPermissionsAsync: jest.fn(),
 }));
-// expo-router's testing library installs this mock, which lacks the hook that every sheet uses.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}));
-
 // On Android, datetimepicker requires its native modules at import.
 Object.assign(NativeModules, {
   RNCDatePicker: {},
