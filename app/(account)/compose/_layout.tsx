@@ -6,5 +6,5 @@ import { Stack } from 'expo-router';
 export const unstable_settings = { anchor: 'index' };
 
 export default function ComposeLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />;
 }
