@@ -4,6 +4,21 @@ const appIdentifier = process.env.APP_IDENTIFIER || 'app.hoopoe.fax';
 const LIGHT_PAPER = '#FDFCF8';
 const DARK_PAPER = '#1B1C17';
 
+const ENGLISH_PERMISSION_TEXTS = {
+  NSCameraUsageDescription: 'Hoopoe uses the camera to scan the pages you want to fax.',
+  NSContactsUsageDescription:
+    'Hoopoe reads your contacts so that you can pick recipients. They stay on this device.',
+  // The share sheet offers "Save Image" for a TIFF, and iOS terminates an app that lacks this key.
+  NSPhotoLibraryAddUsageDescription: 'Hoopoe adds a fax to your photos when you choose Save Image.',
+};
+const PERSIAN_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
+  NSCameraUsageDescription: 'هدهد از دوربین برای اسکن صفحه‌های فکس استفاده می‌کند.',
+  NSContactsUsageDescription:
+    'هدهد مخاطبان شما را می‌خواند تا بتوانید گیرنده را انتخاب کنید. مخاطبان روی همین دستگاه می‌مانند.',
+  NSPhotoLibraryAddUsageDescription:
+    'وقتی ذخیرهٔ تصویر را انتخاب کنید، هدهد فکس را به عکس‌هایتان اضافه می‌کند.',
+};
+
 const config: ExpoConfig = {
   name: 'Hoopoe',
   slug: 'hoopoe',
@@ -14,10 +29,13 @@ const config: ExpoConfig = {
   scheme: ['hoopoe', appIdentifier],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: { en: { ios: ENGLISH_PERMISSION_TEXTS }, fa: { ios: PERSIAN_PERMISSION_TEXTS } },
   ios: {
     bundleIdentifier: appIdentifier,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Config plugins write into this object, so it is a copy.
+    infoPlist: { ...ENGLISH_PERMISSION_TEXTS },
   },
   android: {
     package: appIdentifier,
@@ -47,21 +65,16 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'Hoopoe uses the camera to scan the pages you want to fax.',
         microphonePermission: false,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
       },
     ],
-    [
-      'expo-contacts',
-      {
-        contactsPermission:
-          'Hoopoe reads your contacts so that you can pick recipients. They stay on this device.',
-      },
-    ],
+    'expo-contacts',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'fa'] }],
+    // DirectionView mirrors the layout. React Native's own mirroring follows the device's language
+    // instead, and would also swap the safe-area insets and reverse left-to-right lists' offsets.
+    ['expo-localization', { supportedLocales: ['en', 'fa'], supportsRTL: false }],
     'expo-font',
     'expo-image',
     'expo-web-browser',
