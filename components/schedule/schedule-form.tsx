@@ -20,8 +20,6 @@ import {
 import { formatScheduleDetail, getScheduleProblem } from './schedule-text';
 
 const QUICK_CHOICES = ['inAnHour', 'tomorrowMorning'] as const;
-/** The time picker works on 1 January of this year, a day on which every reading exists. */
-const TIME_PICKER_YEAR = 2001;
 
 interface Selection {
   localTime: LocalTime;
@@ -31,6 +29,14 @@ interface Selection {
 
 function createSelection(time: number): Selection {
   return { localTime: convertToLocalTime(time), time };
+}
+
+/**
+ * Every reading exists on 1 January. The year is the current one, because Hermes applies the zone's
+ * current standard offset to past years, and the system's picker applies the historical one.
+ */
+function getTimePickerValue({ hours, minutes }: LocalTime, now: number): number {
+  return new Date(new Date(now).getFullYear(), 0, 1, hours, minutes).getTime();
 }
 
 interface ScheduleFormProps {
@@ -76,7 +82,7 @@ export function ScheduleForm({ initialTime, now, onSubmit }: ScheduleFormProps):
       <SystemPickerField
         mode="time"
         label={t('schedule.time')}
-        value={new Date(TIME_PICKER_YEAR, 0, 1, localTime.hours, localTime.minutes).getTime()}
+        value={getTimePickerValue(localTime, now)}
         onChange={(pickedTime) =>
           changeLocalTime({ ...convertToLocalTime(pickedTime), day: localTime.day })
         }

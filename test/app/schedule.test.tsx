@@ -31,13 +31,16 @@ async function renderOption(scheduledAt: number | null, language: Language = 'en
   return onChange;
 }
 
-/** Chooses `date` in the platform's own picker: a dialog on Android, and inline on iOS. */
-async function pickInSystemPicker(fieldName: RegExp, date: Date) {
+/** Returns the props of the platform's own picker: a dialog on Android, and inline on iOS. */
+async function openSystemPicker(fieldName: RegExp) {
   fireEvent.press(await screen.findByRole('button', { name: fieldName }));
-  const pickerProps =
-    Platform.OS === 'android'
-      ? openAndroidPicker.mock.lastCall![0]
-      : screen.UNSAFE_getAllByType(DateTimePicker).at(-1)!.props;
+  return Platform.OS === 'android'
+    ? openAndroidPicker.mock.lastCall![0]
+    : screen.UNSAFE_getAllByType(DateTimePicker).at(-1)!.props;
+}
+
+async function pickInSystemPicker(fieldName: RegExp, date: Date) {
+  const pickerProps = await openSystemPicker(fieldName);
   await act(async () => pickerProps.onValueChange({}, date));
 }
 
@@ -45,10 +48,17 @@ test('the system pickers set the date and the time', async () => {
   const onChange = await renderOption(null);
   fireEvent.press(screen.getByRole('switch'));
   await pickInSystemPicker(/^Date:/, new Date(2027, 1, 17, 3, 3));
-  await pickInSystemPicker(/^Time:/, new Date(2001, 0, 1, 14, 45));
+  await pickInSystemPicker(/^Time:/, new Date(2027, 0, 1, 14, 45));
   fireEvent.press(screen.getByRole('button', { name: 'Set time' }));
 
   expect(onChange).toHaveBeenCalledWith(new Date(2027, 1, 17, 14, 45).getTime());
+});
+
+test('the time picker opens in the current year, whose UTC offset Hermes knows', async () => {
+  await renderOption(null);
+  fireEvent.press(screen.getByRole('switch'));
+
+  expect((await openSystemPicker(/^Time:/)).value).toEqual(new Date(2027, 0, 1, 11));
 });
 
 test('"Tomorrow morning" is 09:00 in the device’s zone', async () => {
