@@ -1,6 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
-import { useIsFocused } from 'expo-router';
+import { type NativeStackNavigationProp, useIsFocused, useNavigation } from 'expo-router';
+import type { ParamListBase } from 'expo-router/react-navigation';
 
 import { Banner } from '@/components/ui/banner';
 import { useDraft, useDraftActions } from '@/contexts/draft-context';
@@ -37,8 +39,20 @@ function LimitNotice(): ReactNode {
   const draft = useDraft();
   const isFocused = useIsFocused();
   const needsRange = draft.pages.length > MAX_PAGE_COUNT;
-  // A forward of a long fax opens with the question.
-  const [isChoosing, setIsChoosing] = useState(needsRange);
+  const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
+
+  // A forward of a long fax opens with the question. iOS waits for the screen's transition, because
+  // it cannot present a sheet while the dialog that replaced the previous draft is still closing.
+  const [isChoosing, setIsChoosing] = useState(needsRange && Platform.OS !== 'ios');
+  useEffect(() => {
+    if (!needsRange || Platform.OS !== 'ios') return;
+    const unsubscribe = navigation.addListener('transitionEnd', () => {
+      unsubscribe();
+      setIsChoosing(true);
+    });
+    return unsubscribe;
+  }, [navigation, needsRange]);
+
   const limitError = findLimitError(draft);
   const chooseAction = {
     label: t('compose.range.title'),

@@ -129,6 +129,7 @@ test('a reply to an unknown sender asks for a number', async () => {
 test('forwarding 60 pages asks which to send', async () => {
   openReceivedFax({ pageCount: 60 });
   await pressButton('Forward');
+  fireEvent(await screen.findByLabelText('Fax number'), 'appear');
   fireEvent.changeText(await screen.findByLabelText('From page'), '41');
   fireEvent.changeText(screen.getByLabelText('To page'), '60');
   await pressButton('Keep these pages');
