@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { router } from 'expo-router';
 
@@ -16,16 +16,12 @@ interface JobPagesProps {
 export function JobPages({ fax }: JobPagesProps): ReactNode {
   const { t } = useLocale();
   return (
-    <FlatList
-      horizontal
-      data={fax.document.pages}
-      // The same page can appear twice in a document.
-      keyExtractor={(_page, index) => String(index)}
-      initialNumToRender={8}
-      windowSize={3}
-      style={styles.list}
-      renderItem={({ item, index }) => (
+    // A horizontal FlatList would render the wrong pages in Persian: it assumes the system's direction.
+    <ScrollView horizontal style={styles.list}>
+      {fax.document.pages.map((page, index) => (
         <Touchable
+          // The same page can appear twice in a document.
+          key={index}
           aria-label={t('common.pageNumber', { number: index + 1 })}
           onPress={() =>
             router.push({
@@ -35,10 +31,10 @@ export function JobPages({ fax }: JobPagesProps): ReactNode {
           }
           style={styles.tile}
         >
-          <PageImage apiPath={item.thumbnailUrl} style={styles.page} />
+          <PageImage apiPath={page.thumbnailUrl} style={styles.page} />
         </Touchable>
-      )}
-    />
+      ))}
+    </ScrollView>
   );
 }
 

@@ -33,7 +33,8 @@ export function CroppedPhoto({ uri, quarterTurns, rect, outline }: CroppedPhotoP
       <Image
         source={{ uri }}
         accessibilityLabel=""
-        contentFit="fill"
+        // With `fill`, Android would decode every pixel of a camera-sized photo.
+        contentFit="contain"
         cachePolicy="memory"
         style={{
           position: 'absolute',

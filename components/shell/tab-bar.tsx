@@ -44,9 +44,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const sideInset = Math.max(insets.left, insets.right);
   const insetStyle = isRail
     ? { width: RAIL_WIDTH + sideInset, paddingStart: sideInset, paddingTop: insets.top + SPACE.xs }
-    : { paddingHorizontal: sideInset, paddingBottom: insets.bottom };
+    : { paddingHorizontal: sideInset };
   return (
-    <View role="navigation" style={[styles.container, isRail && styles.rail, insetStyle]}>
+    <View
+      role="navigation"
+      style={[
+        styles.container,
+        isRail && styles.rail,
+        insetStyle,
+        { paddingBottom: insets.bottom },
+      ]}
+    >
       {isRail && <HoopoeMark size={56} />}
       <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
         {TABS.map(({ routeName, id, icon }) => (
@@ -57,7 +65,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             badgeCount={badgeCounts[id]}
             isSelected={state.routes[state.index].name === routeName}
             onPress={() => selectTab(routeName)}
-            style={!isRail && styles.barTab}
+            style={isRail ? styles.railTab : styles.barTab}
           />
         ))}
       </View>
@@ -69,7 +77,9 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     container: { backgroundColor: colors.raised },
     rail: { alignItems: 'center', gap: SPACE.md },
-    railTabs: { alignSelf: 'stretch' },
+    // A large phone in landscape is wide enough for the rail, but shorter than it.
+    railTabs: { alignSelf: 'stretch', flexShrink: 1 },
+    railTab: { flexShrink: 1 },
     barTabs: { flexDirection: 'row' },
     barTab: { flex: 1 },
   }),
