@@ -1,4 +1,5 @@
 // Builds every production target, and fails when one holds code from dev/ or test/.
+// Arguments select targets, as in `tsx scripts/check-release.ts ios android`.
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -29,27 +30,34 @@ function assertProductionSources(target: string, sourcePaths: string[]): void {
   console.log(`${target}: ${sourcePaths.length} sources, none from dev/ or test/`);
 }
 
-async function checkRelease(): Promise<void> {
-  assertProductionSources('functions', await buildFunctions(join(OUTPUT_DIRECTORY, 'functions')));
+async function buildWebsite(directory: string): Promise<string[]> {
+  await exportWebsite('.', directory, ['--source-maps']);
+  return listMappedSources(directory);
+}
 
-  const websiteDirectory = join(OUTPUT_DIRECTORY, 'web');
-  await exportWebsite('.', websiteDirectory, ['--source-maps']);
-  assertProductionSources('web', listMappedSources(websiteDirectory));
+async function buildPhoneBundle(platform: string, directory: string): Promise<string[]> {
+  // The Hermes compiler has no build for Linux on Arm.
+  const options = ['--output-dir', directory, '--no-bytecode', '--source-maps'];
+  await runExpoCli(['export', '--platform', platform, ...options]);
+  return listMappedSources(directory);
+}
 
-  for (const platform of ['ios', 'android']) {
-    const directory = join(OUTPUT_DIRECTORY, platform);
-    // The Hermes compiler has no build for Linux on Arm.
-    await runExpoCli([
-      'export',
-      '--platform',
-      platform,
-      '--output-dir',
-      directory,
-      '--no-bytecode',
-      '--source-maps',
-    ]);
-    assertProductionSources(platform, listMappedSources(directory));
+/** Each resolves to the paths of the sources that it bundled. */
+const BUILDERS: Record<string, (directory: string) => Promise<string[]>> = {
+  functions: buildFunctions,
+  web: buildWebsite,
+  ios: (directory) => buildPhoneBundle('ios', directory),
+  android: (directory) => buildPhoneBundle('android', directory),
+};
+
+async function checkRelease(selectedTargets: string[]): Promise<void> {
+  const allTargets = Object.keys(BUILDERS);
+  for (const target of selectedTargets.length > 0 ? selectedTargets : allTargets) {
+    if (!allTargets.includes(target)) {
+      throw new Error(`Unknown target "${target}". Expected one of: ${allTargets.join(', ')}`);
+    }
+    assertProductionSources(target, await BUILDERS[target](join(OUTPUT_DIRECTORY, target)));
   }
 }
 
-void checkRelease();
+void checkRelease(process.argv.slice(2));
