@@ -44,14 +44,14 @@ export function JobRecords({ fax }: JobRecordsProps): ReactNode {
       {options.retryEnabled && (
         <Row
           icon="replay"
-          title={t('job.retry')}
-          detail={t('job.retrySummary', {
+          title={t('compose.options.retry')}
+          detail={t('compose.options.retryOn', {
             count: options.retryAttempts,
             minutes: options.retryIntervalMin,
           })}
         />
       )}
-      {options.telefaxMode && <Row icon="record-voice-over" title={t('job.telefaxMode')} />}
+      {options.telefaxMode && <Row icon="record-voice-over" title={t('compose.options.telefax')} />}
     </Card>
   );
 }

@@ -17,10 +17,13 @@ import { getErrorMessage } from '@/utils/error-message';
 
 function summarizeOptions({ t }: Locale, options: SendOptions): string {
   const retrySummary = options.retryEnabled
-    ? t('job.retrySummary', { count: options.retryAttempts, minutes: options.retryIntervalMin })
+    ? t('compose.options.retryOn', {
+        count: options.retryAttempts,
+        minutes: options.retryIntervalMin,
+      })
     : t('settings.noRetry');
   return options.telefaxMode
-    ? [retrySummary, t('job.telefaxMode')].join(t('common.separator'))
+    ? [retrySummary, t('compose.options.telefax')].join(t('common.separator'))
     : retrySummary;
 }
 

@@ -1,12 +1,12 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { Appearance, Platform, StyleSheet, useColorScheme } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { Appearance, Platform, StyleSheet } from 'react-native';
 
 import { useLocales } from 'expo-localization';
 import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { DirectionView } from '@/components/ui/direction-view';
-import { PALETTES } from '@/constants/colors';
+import { type ColorScheme, PALETTES } from '@/constants/colors';
 import { ColorSchemeContext } from '@/contexts/color-scheme-context';
 import { LOCALES, LanguageContext } from '@/contexts/locale-context';
 import { type Language, languageSchema } from '@/domain/models/primitives';
@@ -20,11 +20,23 @@ function useDeviceLanguage(): Language {
   return supportedLanguages[0] ?? 'en';
 }
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** react-native-web's `useColorScheme` misses a change that coincides with a render. */
+function useDeviceColorScheme(): ColorScheme {
+  return useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
+}
+
 /** Provides the language, layout direction and color scheme: the user's choice, or the device's. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const choices = useAppearanceStore((store) => store.choices);
   const deviceLanguage = useDeviceLanguage();
-  const deviceColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const deviceColorScheme = useDeviceColorScheme();
   const language = choices.language === 'system' ? deviceLanguage : choices.language;
   const colorScheme = choices.colorScheme === 'system' ? deviceColorScheme : choices.colorScheme;
   const { direction } = LOCALES[language];

@@ -94,7 +94,7 @@ const useStyles = createThemedStyles((colors) =>
       borderRadius: RADIUS.card,
       backgroundColor: colors.raised,
     },
-    pressedPill: { backgroundColor: colors.pressed },
+    pressedPill: { backgroundColor: colors.divider },
     selectedPill: { backgroundColor: colors.goodTint },
     badge: {
       position: 'absolute',

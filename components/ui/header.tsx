@@ -52,7 +52,7 @@ export function Header({ title, variant, onExit = navigateBack, actions }: Heade
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.actions, !actions && styles.spacer]}>{actions}</View>
     </View>
   );
 }
@@ -71,5 +71,7 @@ const useStyles = createThemedStyles((colors) =>
     title: { flexShrink: 1 },
     side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, minWidth: MIN_TARGET_SIZE },
     actions: { justifyContent: 'flex-end' },
+    // Balances the exit button, which keeps the title centred.
+    spacer: { width: MIN_TARGET_SIZE },
   }),
 );

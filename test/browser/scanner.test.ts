@@ -10,9 +10,10 @@ import {
 import { readCallPage } from './support/far-machine';
 import { expect, test } from './support/fixtures';
 import { PAGE_SIZE_MM, decodeGreyImage, findInkBounds, getMaxEdgeDistance } from './support/ink';
+import { recordNotifications } from './support/notifications';
 import { sendDraft, waitForCall, waitForDelivery } from './support/send-draft';
 
-test.use(FAKE_CAMERA_OPTIONS);
+test.use({ ...FAKE_CAMERA_OPTIONS, permissions: ['camera', 'notifications'] });
 test.beforeAll(writeFakeCameraVideo);
 
 const SIDE_MARGIN_MM = (PAGE_SIZE_MM.width - 210) / 2;
@@ -55,7 +56,11 @@ test('check 2: with one scanned page, the recipient "12" blocks Send', async ({
   await expect(getSendButton(page)).toBeDisabled();
 });
 
-test('check 3: a 2-page scan moves from queued to sending to delivered', async ({ page, user }) => {
+test('check 3: a 2-page scan moves from queued to sending to delivered, and notifies', async ({
+  page,
+  user,
+}) => {
+  const notifications = await recordNotifications(page);
   await scanPages(page, 2);
   await getButton(page, 'Done').click();
   const statuses = await recordStatuses(page);
@@ -68,6 +73,7 @@ test('check 3: a 2-page scan moves from queued to sending to delivered', async (
   await expect
     .poll(() => statuses.evaluate((values) => [...values]))
     .toEqual(['Queued', 'Sending', 'Delivered']);
+  await expect.poll(notifications.listTitles).toEqual(['Your fax arrived']);
   for (const pageIndex of [0, 1]) {
     // Any desk left around the sheet would widen these bounds.
     const inkBounds = findInkBounds(

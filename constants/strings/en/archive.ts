@@ -1,7 +1,7 @@
 export const archive = {
   refresh: 'Refresh',
   unread: 'Unread',
-  withOthers: '{{name}} +{{number, number}}',
+  withOthers: '{{name}} and {{number, number}} more',
   sections: { active: 'In progress', upcoming: 'Upcoming' },
   search: { open: 'Search', close: 'Close search', label: 'Search by number' },
   clearFilters: 'Clear filters',

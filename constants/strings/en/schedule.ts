@@ -16,5 +16,11 @@ export const schedule = {
   inHours_other: 'in {{count, number}} hours',
   inDays_one: 'in a day',
   inDays_other: 'in {{count, number}} days',
-  picker: { choose: 'Choose', previousMonth: 'Previous month', nextMonth: 'Next month' },
+  picker: {
+    choose: 'Choose',
+    hours: 'Hours',
+    minutes: 'Minutes',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+  },
 };

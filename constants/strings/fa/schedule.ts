@@ -18,5 +18,11 @@ export const schedule: typeof english = {
   inHours_other: '{{count, number}} ساعت دیگر',
   inDays_one: 'یک روز دیگر',
   inDays_other: '{{count, number}} روز دیگر',
-  picker: { choose: 'انتخاب', previousMonth: 'ماه قبل', nextMonth: 'ماه بعد' },
+  picker: {
+    choose: 'انتخاب',
+    hours: 'ساعت',
+    minutes: 'دقیقه',
+    previousMonth: 'ماه قبل',
+    nextMonth: 'ماه بعد',
+  },
 };
