@@ -4,15 +4,16 @@ import { join } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { type Renderer, createRenderer } from '@/functions/src/rendering/renderer';
+import { type Renderer, type RendererOptions, createRenderer } from '@/functions/src/rendering/renderer';
 
 const ROOT_DIRECTORY = join(__dirname, '../..');
 
-/** Creates the renderer for code that runs from TypeScript, which a worker thread cannot load. */
-export function createSourceRenderer(): Renderer {
-  const workerPath = join(ROOT_DIRECTORY, '.cache/render-worker.js');
+let bundlePath: string | undefined;
+
+function buildWorkerBundle(): string {
+  const outputPath = join(ROOT_DIRECTORY, '.cache/render-worker.js');
   // Test files run in parallel, so the bundle is replaced atomically.
-  const temporaryPath = `${workerPath}.${randomUUID()}`;
+  const temporaryPath = `${outputPath}.${randomUUID()}`;
   buildSync({
     entryPoints: [join(ROOT_DIRECTORY, 'functions/src/rendering/worker.ts')],
     outfile: temporaryPath,
@@ -20,6 +21,17 @@ export function createSourceRenderer(): Renderer {
     packages: 'external',
     platform: 'node',
   });
-  renameSync(temporaryPath, workerPath);
-  return createRenderer({ workerPath });
+  renameSync(temporaryPath, outputPath);
+  return outputPath;
+}
+
+/** Creates the renderer for code that runs from TypeScript, which a worker thread cannot load. */
+export function createSourceRenderer(options: Omit<RendererOptions, 'workerPath'> = {}): Renderer {
+  bundlePath ??= buildWorkerBundle();
+  return createRenderer({ ...options, workerPath: bundlePath });
+}
+
+/** Creates a renderer whose timeouts never expire, so that no result depends on machine speed. */
+export function createTestRenderer(): Renderer {
+  return createSourceRenderer({ createTimeoutSignal: () => new AbortController().signal });
 }

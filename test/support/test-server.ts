@@ -22,7 +22,7 @@ import { runSweep } from '@/functions/src/sweep';
 import { FakeCarrier, type FakeCarrierOptions } from '../carrier/fake-carrier';
 import { type GoogleIdentity, signInApiUser } from './api-user';
 import { ManualClock } from './manual-clock';
-import { createSourceRenderer } from './source-renderer';
+import { createTestRenderer } from './source-renderer';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -59,7 +59,7 @@ export async function startTestServer(
     firestore: getFirestore(dataApp),
     auth: getAuth(authApp),
     fileStore: createDiskFileStore(fileDirectory),
-    renderer: createSourceRenderer(),
+    renderer: createTestRenderer(),
     wakeUpQueue: {
       async enqueueWakeUp(wakeUp, dueAt) {
         pendingWakeUps.push({ wakeUp, dueAt });

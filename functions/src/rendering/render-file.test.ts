@@ -14,11 +14,11 @@ import {
   measureInkShare,
 } from '@/test/support/page-inspection';
 import { createPdf, drawShapes } from '@/test/support/page-samples';
-import { createSourceRenderer } from '@/test/support/source-renderer';
+import { createTestRenderer } from '@/test/support/source-renderer';
 
 import { decodePage } from './sharp-images';
 
-const renderer = createSourceRenderer();
+const renderer = createTestRenderer();
 afterAll(() => renderer.close());
 
 async function renderOnlyPage(bytes: Uint8Array, rotation: Rotation = 0) {

@@ -26,7 +26,7 @@ export async function renderFile(
   file: SourceFile,
   { rotation, firstPageIndex, pageLimit }: RenderOptions,
 ): Promise<RenderedPages> {
-  const options = { fileId: file.id, queueSignal: AbortSignal.timeout(QUEUE_TIMEOUT_MS) };
+  const options = { fileId: file.id, queueSignal: renderer.createTimeoutSignal(QUEUE_TIMEOUT_MS) };
   const { format, pageCount } = await renderer.runTask('inspectFile', [file], options);
   assertPageCount(pageCount);
   const pageIndexes = [...Array(pageCount).keys()].slice(

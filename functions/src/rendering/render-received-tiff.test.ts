@@ -9,13 +9,13 @@ import {
   measureInkAspectRatio,
 } from '@/test/support/page-inspection';
 import { drawShapes } from '@/test/support/page-samples';
-import { createSourceRenderer } from '@/test/support/source-renderer';
+import { createTestRenderer } from '@/test/support/source-renderer';
 
 import { renderReceivedTiff } from './render-received-tiff';
 import { decodePage, readGreyImage } from './sharp-images';
 import { createSourceFile } from './source-file';
 
-const renderer = createSourceRenderer();
+const renderer = createTestRenderer();
 afterAll(() => renderer.close());
 
 const renderTiff = (bytes: Uint8Array) =>

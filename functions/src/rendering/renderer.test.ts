@@ -4,11 +4,12 @@ import fc from 'fast-check';
 import { readFixture } from '@/test/support/documents';
 import { convertAttachment, convertReceivedTiff } from '@/test/support/page-conversion';
 import { createPdf } from '@/test/support/page-samples';
-import { createSourceRenderer } from '@/test/support/source-renderer';
+import { createSourceRenderer, createTestRenderer } from '@/test/support/source-renderer';
 
-import { MAX_QUEUED_TASK_COUNT } from './render-limits';
+import { MAX_QUEUED_TASK_COUNT, TASK_TIMEOUT_MS } from './render-limits';
+import { createSourceFile } from './source-file';
 
-const renderer = createSourceRenderer();
+const renderer = createTestRenderer();
 afterAll(() => renderer.close());
 
 /** A small file that paints its page 200,000 times. */
@@ -21,16 +22,28 @@ function createSlowPdf() {
   });
 }
 
-test('a slow file times out without holding up another file', async () => {
-  // Start the workers first, so that their start-up does not decide the order.
-  await convertAttachment(renderer, readFixture('awkward/mixed-sizes.pdf'));
-  const outcomes: unknown[] = [];
-  const slowConversion = convertAttachment(renderer, await createSlowPdf()).catch((error) =>
-    outcomes.push(error.code),
-  );
-  outcomes.push((await convertAttachment(renderer, readFixture('awkward/mixed-sizes.pdf'))).length);
-  await slowConversion;
-  expect(outcomes).toEqual([4, 'render_timeout']);
+test('a slow page times out without holding up another file', async () => {
+  const timeout = new AbortController();
+  const timedRenderer = createSourceRenderer({ createTimeoutSignal: () => timeout.signal });
+  const slowFile = createSourceFile('slow', [await createSlowPdf()]);
+  try {
+    await timedRenderer.runTask('inspectFile', [slowFile]);
+    const slowPage = timedRenderer.runTask('renderPdfPage', [slowFile, 0, 0]);
+    expect(await convertAttachment(timedRenderer, await createPdf(() => {}))).toHaveLength(1);
+
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + TASK_TIMEOUT_MS);
+    timeout.abort();
+    await expect(slowPage).rejects.toMatchObject({ code: 'render_timeout' });
+  } finally {
+    jest.restoreAllMocks();
+    await timedRenderer.close();
+  }
+});
+
+test('a task is refused when its wait for a worker has timed out', async () => {
+  const options = { queueSignal: AbortSignal.abort() };
+  const task = renderer.runTask('listTiffDirectories', [new Uint8Array(), 1], options);
+  await expect(task).rejects.toMatchObject({ code: 'server_busy' });
 });
 
 test('an image over the pixel limit is refused from its header', async () => {

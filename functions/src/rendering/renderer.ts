@@ -4,11 +4,13 @@ import pLimit, { type LimitFunction } from 'p-limit';
 
 import { MAX_WORKERS_PER_FILE, QUEUE_TIMEOUT_MS } from './render-limits';
 import type { TaskArguments, TaskName, TaskResult } from './tasks';
-import type { WorkerPool } from './worker-pool';
+import type { TimeoutSignalFactory, WorkerPool } from './worker-pool';
 
 export interface RendererOptions {
   /** The absolute path of the bundle of `worker.ts`. */
   workerPath: string;
+  /** Times the wait for a worker, and each task. Defaults to `AbortSignal.timeout`. */
+  createTimeoutSignal?: TimeoutSignalFactory;
 }
 
 export interface TaskOptions {
@@ -25,18 +27,20 @@ export interface Renderer {
     taskArguments: TaskArguments<Name>,
     options?: TaskOptions,
   ): Promise<TaskResult<Name>>;
+  /** Creates a `queueSignal` for several tasks to share. */
+  createTimeoutSignal: TimeoutSignalFactory;
   close(): Promise<void>;
 }
 
 /** Loads no image library and starts no thread until the first task. */
-export function createRenderer({ workerPath }: RendererOptions): Renderer {
+export function createRenderer({ workerPath, createTimeoutSignal = (timeoutMs) => AbortSignal.timeout(timeoutMs) }: RendererOptions): Renderer {
   const workersPerFile = Math.min(availableParallelism(), MAX_WORKERS_PER_FILE);
   const limitersByFileId = new Map<string, { limit: LimitFunction; taskCount: number }>();
   let poolPromise: Promise<WorkerPool> | null = null;
 
   async function startPool(): Promise<WorkerPool> {
     const { createWorkerPool } = await import('./worker-pool');
-    return createWorkerPool(workerPath, workersPerFile + 1);
+    return createWorkerPool(workerPath, workersPerFile + 1, createTimeoutSignal);
   }
 
   async function limitFileTasks(fileId: string, run: () => Promise<unknown>): Promise<unknown> {
@@ -55,13 +59,14 @@ export function createRenderer({ workerPath }: RendererOptions): Renderer {
     async runTask(
       name,
       taskArguments,
-      { fileId, queueSignal = AbortSignal.timeout(QUEUE_TIMEOUT_MS) } = {},
+      { fileId, queueSignal = createTimeoutSignal(QUEUE_TIMEOUT_MS) } = {},
     ) {
       const pool = await (poolPromise ??= startPool());
       const run = (): Promise<unknown> => pool.runTask({ name, taskArguments }, queueSignal);
       return (await (fileId ? limitFileTasks(fileId, run) : run())) as TaskResult<typeof name>;
     },
-    async close() {
+    createTimeoutSignal,
+ async close() {
       await (await poolPromise)?.close();
     },
   };

@@ -14,13 +14,15 @@ const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 type Task = Omit<TaskRequest, 'startedAt'>;
 
+export type TimeoutSignalFactory = (timeoutMs: number) => AbortSignal;
+
 export interface WorkerPool {
   /** Rejects with `server_busy` when no worker is free before `queueSignal` aborts. */
   runTask(task: Task, queueSignal: AbortSignal): Promise<unknown>;
   close(): Promise<void>;
 }
 
-export function createWorkerPool(workerPath: string, workerCount: number): WorkerPool {
+export function createWorkerPool(workerPath: string, workerCount: number, createTimeoutSignal: TimeoutSignalFactory): WorkerPool {
   // On macOS, Pango would otherwise use Core Text, which ignores the bundled fonts.
   process.env.PANGOCAIRO_BACKEND = 'fontconfig';
   const piscina = new Piscina<TaskRequest, TaskResponse>({
@@ -39,21 +41,18 @@ export function createWorkerPool(workerPath: string, workerCount: number): Worke
 
   async function runWithTimeout(task: Task): Promise<unknown> {
     const startedAt = new Float64Array(new SharedArrayBuffer(Float64Array.BYTES_PER_ELEMENT));
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), TASK_TIMEOUT_MS);
+    const signal = createTimeoutSignal(TASK_TIMEOUT_MS);
     try {
-      const response = await piscina.run({ ...task, startedAt }, { signal: controller.signal });
+      const response = await piscina.run({ ...task, startedAt }, { signal });
       if ('result' in response) return response.result;
       const { code, message, details } = response.apiError;
       throw new ApiError(code, message, details);
     } catch (error) {
-      if (!controller.signal.aborted) throw error;
+      if (!signal.aborted) throw error;
       if (startedAt[0] === 0 || Date.now() - startedAt[0] < TASK_TIMEOUT_MS / 2) {
         throw new ApiError('server_busy', 'The render worker took too long to start');
       }
       throw new ApiError('render_timeout', `${task.name} exceeded ${TASK_TIMEOUT_MS} ms`);
-    } finally {
-      clearTimeout(timer);
     }
   }
 

@@ -1,12 +1,12 @@
 import { countBlackPixels } from '@/imaging/document/regions';
 import type { GreyImage } from '@/imaging/image';
 import { countDifferentPixels, countInk, findInkBounds } from '@/test/support/page-inspection';
-import { createSourceRenderer } from '@/test/support/source-renderer';
+import { createTestRenderer } from '@/test/support/source-renderer';
 
 import { decodePage } from '../sharp-images';
 import type { Cover } from './cover-layout';
 
-const renderer = createSourceRenderer();
+const renderer = createTestRenderer();
 afterAll(() => renderer.close());
 
 const MIXED_TEXT = 'مبلغ 12500 ریال، فاکتور ۴۰۷';
