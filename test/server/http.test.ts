@@ -45,3 +45,13 @@ test.each([
   const response = await postJson('/listFaxes', '{}', { origin });
   expect(response.headers.get('access-control-allow-origin')).toBe(expectedHeader);
 });
+
+test.each([
+  'Error fetching public keys for Google certs: Service Unavailable',
+  'Error while making request: socket hang up. Error code: ECONNRESET',
+])('"%s" during token verification does not end the session', async (message) => {
+  const user = await server.signInUser();
+  const error = Object.assign(new Error(message), { code: 'auth/argument-error' });
+  jest.spyOn(server.context.auth, 'verifyIdToken').mockRejectedValueOnce(error);
+  await expect(user.call('listFaxes', {})).rejects.toMatchObject({ code: 'internal' });
+});

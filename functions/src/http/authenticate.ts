@@ -1,4 +1,4 @@
-import type { Auth, DecodedIdToken } from 'firebase-admin/auth';
+import type { Auth, DecodedIdToken, FirebaseAuthError } from 'firebase-admin/auth';
 
 import { ApiError } from '@/domain/api/errors';
 
@@ -14,12 +14,15 @@ const REJECTED_TOKEN_CODES = new Set([
   'auth/user-not-found',
 ]);
 
+/** The Admin SDK also reports a failed download of Google's public keys as `auth/argument-error`. */
+const KEY_FETCH_MESSAGE_PATTERN = /^Error (fetching public keys|while making request)/;
+
 async function verifyToken(auth: Auth, idToken: string): Promise<DecodedIdToken> {
   try {
     return await auth.verifyIdToken(idToken);
   } catch (error) {
-    const code = String((error as { code?: unknown }).code);
-    if (!REJECTED_TOKEN_CODES.has(code)) throw error;
+    const { code, message } = error as FirebaseAuthError;
+    if (!REJECTED_TOKEN_CODES.has(code) || KEY_FETCH_MESSAGE_PATTERN.test(message)) throw error;
     throw new ApiError('unauthenticated', `The ID token was rejected: ${code}`);
   }
 }

@@ -1,11 +1,9 @@
 import type { ErrorRequestHandler } from 'express';
+import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { ApiError, HTTP_STATUS_BY_ERROR_CODE, type ServerErrorCode } from '@/domain/api/errors';
 
 import type { Logger } from '../platform/server-context';
-
-/** Firestore's status when a transaction still conflicts after its retries. */
-const GRPC_ABORTED = 10;
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
@@ -15,7 +13,8 @@ function convertToApiError(error: unknown): ApiError {
   if (status === 400 || status === 415) {
     return new ApiError('invalid_request', 'The request path or body could not be decoded');
   }
-  if (code === GRPC_ABORTED) return new ApiError('server_busy', 'Too many concurrent writes');
+  // A Firestore transaction that still conflicts after its retries.
+  if (code === GrpcStatus.ABORTED) return new ApiError('server_busy', 'Too many concurrent writes');
   return new ApiError('internal', 'Internal server error');
 }
 
