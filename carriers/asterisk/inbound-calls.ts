@@ -47,13 +47,25 @@ async function readInboundCall(ari: AriClient, inboundId: string): Promise<Inbou
   };
 }
 
-/** Lists the finished calls that hold a page, and deletes the others, such as voice calls. */
+/**
+ * Lists the finished calls that hold a page, and deletes the others, such as voice calls. A call
+ * that cannot be read must not block the rest, so its error is thrown only when none is listed.
+ */
 export async function listInboundCalls(ari: AriClient): Promise<InboundCall[]> {
-  const calls = await pLimit(MAX_CONCURRENT_REQUESTS).map(
+  const errors: unknown[] = [];
+  const results = await pLimit(MAX_CONCURRENT_REQUESTS).map(
     await ari.listFiles('inbound-journals'),
-    (inboundId) => readInboundCall(ari, inboundId),
+    (inboundId) =>
+      readInboundCall(ari, inboundId).catch((cause: unknown) => {
+        errors.push(
+          new Error(`Reading inboundId ${inboundId} failed: ${String(cause)}`, { cause }),
+        );
+        return null;
+      }),
   );
-  return calls.filter((call) => call !== null);
+  const calls = results.filter((call) => call !== null);
+  if (calls.length === 0 && errors.length > 0) throw errors[0];
+  return calls;
 }
 
 export async function deleteInboundCall(ari: AriClient, inboundId: string): Promise<void> {

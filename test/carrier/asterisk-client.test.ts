@@ -95,6 +95,17 @@ describe('an incoming call', () => {
     ]);
   });
 
+  test("is listed although another call's journal lacks its first record", async () => {
+    gateway.appendRecord('inbound-journals/damaged', SUCCESS_RECORD);
+    expect(await gateway.carrier.listInbound()).toMatchObject([{ inboundId: INBOUND_ID }]);
+  });
+
+  test('with a damaged journal is named in the error once no other call is listed', async () => {
+    gateway.appendRecord('inbound-journals/damaged', SUCCESS_RECORD);
+    await gateway.carrier.acknowledgeInbound(INBOUND_ID);
+    await expect(gateway.carrier.listInbound()).rejects.toThrow('inboundId damaged');
+  });
+
   test('is deleted when it stopped inside its first page', async () => {
     const headerWithoutDirectory = Buffer.from('49492a0000000000', 'hex');
     gateway.files.set(INBOUND_DOCUMENT, Buffer.concat([headerWithoutDirectory, Buffer.alloc(99)]));
