@@ -6,6 +6,11 @@ import type { CallStatus } from './call-status';
 export const LINE_RESOURCE = 'line';
 export const CARRIER_RESOURCE = 'carrier';
 
+/** Returns the `waitingFor` of a delivery whose account holds its full share of the lines. */
+export function getAccountLineResource(accountId: string): string {
+  return `${LINE_RESOURCE}:${accountId}`;
+}
+
 /** A Delivery, with the fields that only the state machine needs. */
 export interface DeliveryState extends Delivery {
   /** The attempt in progress, or else the latest one. */

@@ -11,6 +11,7 @@ import {
   type DeliveryRecord,
   type Job,
   type JobKey,
+  type JobTarget,
   findDelivery,
   hashValue,
   replaceDeliveries,
@@ -18,11 +19,6 @@ import {
 } from './job-records';
 import { changeJob } from './job-store';
 import { assertCanSend, chargeSending } from './send-permission';
-
-/** Without `deliveryId`, the target is every recipient. */
-interface JobTarget extends JobKey {
-  deliveryId?: string;
-}
 
 function selectDeliveries(job: Job, deliveryId: string | undefined): DeliveryRecord[] {
   if (deliveryId === undefined) return job.deliveries;

@@ -1,4 +1,4 @@
-import { LINE_RESOURCE } from '@/domain/delivery/delivery-state';
+import { LINE_RESOURCE, getAccountLineResource } from '@/domain/delivery/delivery-state';
 
 import { runIsolated } from '../platform/run-isolated';
 import type { ServerContext } from '../platform/server-context';
@@ -54,7 +54,9 @@ function wakeFirstWaiter(context: ServerContext, resource: string): Promise<void
  */
 function listReleasedResources(change: DeliveryChange): string[] {
   const { before, after } = change;
-  if (getEndedAttempt(change)) return [LINE_RESOURCE, after.toNumber];
+  if (getEndedAttempt(change)) {
+    return [LINE_RESOURCE, getAccountLineResource(after.accountId), after.toNumber];
+  }
   return before?.waitingFor && before.waitingFor !== after.waitingFor ? [before.waitingFor] : [];
 }
 

@@ -1,9 +1,16 @@
-import type { DocumentSnapshot, Firestore, Timestamp, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Timestamp,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 import { type EntryRecord, createFaxNotFoundError, getEntryRef } from '../archive/entry-record';
 import {
+  type DeliveryRecord,
   type Job,
-  type JobKey,
+  type JobTarget,
   type OutgoingFaxRecord,
   getDeliveryRef,
   getOutgoingFaxRef,
@@ -21,28 +28,43 @@ function mapUpdateTimes(snapshots: DocumentSnapshot<unknown, object>[]): StoredJ
   return new Map(snapshots.map(({ ref, updateTime }) => [ref.path, updateTime]));
 }
 
-/** Reads a job with all of its deliveries, or with those of `deliveryIds` only. */
+export interface JobReadOptions {
+  /** Reads the target's delivery only, instead of all of the job's. */
+  omitsOtherDeliveries?: boolean;
+}
+
+/** Takes one round trip when the target's delivery is the only one to read, and two otherwise. */
 export async function readJob(
   firestore: Firestore,
   transaction: Transaction,
-  { accountId, faxId }: JobKey,
-  deliveryIds?: string[],
+  { accountId, faxId, deliveryId }: JobTarget,
+  { omitsOtherDeliveries = false }: JobReadOptions = {},
 ): Promise<StoredJob> {
-  const [faxSnapshot, entrySnapshot] = await transaction.getAll<unknown, object>(
+  const getDeliveryRefs = (ids: string[]): DocumentReference<DeliveryRecord>[] =>
+    ids.map((id) => getDeliveryRef(firestore, { accountId, deliveryId: id }));
+  const [faxSnapshot, entrySnapshot, ...deliverySnapshots] = await transaction.getAll<
+    unknown,
+    object
+  >(
     getOutgoingFaxRef(firestore, { accountId, faxId }),
     getEntryRef(firestore, accountId, faxId),
+    ...getDeliveryRefs(deliveryId ? [deliveryId] : []),
   );
   const fax = faxSnapshot.data() as OutgoingFaxRecord | undefined;
   const entry = (entrySnapshot.data() as EntryRecord | undefined) ?? null;
   if (!fax || !entry) return { job: null, entry, updateTimes: new Map() };
 
-  const deliverySnapshots = await transaction.getAll(
-    ...(deliveryIds ?? fax.deliveryIds).map((deliveryId) =>
-      getDeliveryRef(firestore, { accountId, deliveryId }),
-    ),
-  );
+  const otherIds = fax.deliveryIds.filter((id) => id !== deliveryId);
+  if (!omitsOtherDeliveries && otherIds.length > 0) {
+    deliverySnapshots.push(...(await transaction.getAll(...getDeliveryRefs(otherIds))));
+  }
+  const deliveries = deliverySnapshots
+    .flatMap((snapshot) => (snapshot.data() as DeliveryRecord | undefined) ?? [])
+    .sort(
+      (first, second) => fax.deliveryIds.indexOf(first.id) - fax.deliveryIds.indexOf(second.id),
+    );
   return {
-    job: { fax, deliveries: deliverySnapshots.flatMap((snapshot) => snapshot.data() ?? []) },
+    job: { fax, deliveries },
     entry,
     updateTimes: mapUpdateTimes([entrySnapshot, ...deliverySnapshots]),
   };

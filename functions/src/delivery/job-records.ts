@@ -24,6 +24,11 @@ export interface JobKey {
   faxId: string;
 }
 
+/** Without `deliveryId`, the target is every recipient. */
+export interface JobTarget extends JobKey {
+  deliveryId?: string;
+}
+
 /** Stored at `outgoingFaxes/<id>`. */
 export interface OutgoingFaxRecord extends DeliveryPolicy {
   schemaVersion: number;
@@ -87,6 +92,10 @@ export function getDeliveryKey({ accountId, id }: DeliveryRecord): WakeUp {
   return { accountId, deliveryId: id };
 }
 
+export function getDeliveryTarget(delivery: DeliveryRecord): JobTarget {
+  return { ...getDeliveryKey(delivery), faxId: delivery.faxId };
+}
+
 export function queryAllDeliveries(firestore: Firestore): Query<DeliveryRecord> {
   return firestore.collectionGroup('deliveries') as Query as Query<DeliveryRecord>;
 }
@@ -108,11 +117,7 @@ export function hashValue(value: unknown): string {
 }
 
 export function getDeliveryLogFields(delivery: DeliveryRecord): LogFields {
-  return {
-    ...getDeliveryKey(delivery),
-    faxId: delivery.faxId,
-    attemptId: delivery.lastAttempt?.id,
-  };
+  return { ...getDeliveryTarget(delivery), attemptId: delivery.lastAttempt?.id };
 }
 
 /** Returns the record after `event`, with its next wake-up. */

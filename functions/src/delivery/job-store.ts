@@ -1,21 +1,23 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { type Firestore, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import pLimit, { type LimitFunction } from 'p-limit';
 
 import { ApiError } from '@/domain/api/errors';
 import type { DeliveryEvent } from '@/domain/delivery/delivery-state';
 
 import type { ServerContext } from '../platform/server-context';
+import { isWriteConflict } from '../platform/write-conflict';
 import { runJobEffects } from './job-effects';
-import { type StoredJob, readJob } from './job-reads';
+import { type JobReadOptions, type StoredJob, readJob } from './job-reads';
 import {
   type DeliveryRecord,
   type Job,
-  type JobKey,
+  type JobTarget,
   type OutgoingFaxRecord,
   findDelivery,
+  getDeliveryTarget,
   replaceDeliveries,
   transitionDelivery,
 } from './job-records';
@@ -24,8 +26,6 @@ import { type JobChange, isVisibleChange, listDeliveryChanges, writeJobChange } 
 /** A null `after` writes nothing. */
 type OptionalChange<Result extends Job | null> = Omit<JobChange, 'after'> & { after: Result };
 
-/** Another writer changed the job, or took the line or the number, after it was read. */
-const CONFLICT_CODES: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS];
 /** Each conflict means that another writer committed, and a job has at most 20 deliveries. */
 const MAX_CONFLICT_COUNT = 30;
 const BACKOFF_STEP_MS = 20;
@@ -51,12 +51,13 @@ async function runWithAccountMutex<Result>(
   );
 }
 
+/** Repeats `commit` when another writer has changed the job, or taken its line or number. */
 async function retryOnConflict<Result>(commit: () => Promise<Result>): Promise<Result> {
   for (let conflictCount = 1; conflictCount <= MAX_CONFLICT_COUNT; conflictCount++) {
     try {
       return await commit();
     } catch (error) {
-      if (!CONFLICT_CODES.includes((error as { code?: unknown }).code)) throw error;
+      if (!isWriteConflict(error)) throw error;
       await sleep(randomInt(conflictCount * BACKOFF_STEP_MS));
     }
   }
@@ -69,11 +70,11 @@ async function retryOnConflict<Result>(commit: () => Promise<Result>): Promise<R
  */
 function readJobSnapshot(
   firestore: Firestore,
-  key: JobKey,
-  deliveryIds?: string[],
+  target: JobTarget,
+  options?: JobReadOptions,
 ): Promise<StoredJob> {
   return firestore.runTransaction(
-    (transaction) => readJob(firestore, transaction, key, deliveryIds),
+    (transaction) => readJob(firestore, transaction, target, options),
     { readOnly: true },
   );
 }
@@ -100,11 +101,11 @@ async function commitJobChange<Result extends Job | null>(
 /** Reads a job, and stores the version that `computeJob` returns. `computeJob` may run again. */
 export function changeJob<Result extends Job | null>(
   context: ServerContext,
-  key: JobKey,
+  target: JobTarget,
   computeJob: (stored: StoredJob, transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
-  return commitJobChange(context, key.accountId, async (transaction) => {
-    const stored = await readJobSnapshot(context.firestore, key);
+  return commitJobChange(context, target.accountId, async (transaction) => {
+    const stored = await readJobSnapshot(context.firestore, target);
     const after = await computeJob(stored, transaction);
     return { before: stored.job, after, updateTimes: stored.updateTimes };
   });
@@ -116,8 +117,9 @@ export async function commitDeliveryEvent(
   delivery: DeliveryRecord,
   event: DeliveryEvent,
 ): Promise<OutgoingFaxRecord | undefined> {
-  async function computeChange(deliveryIds?: string[]): Promise<OptionalChange<Job | null>> {
-    const { job, updateTimes } = await readJobSnapshot(context.firestore, delivery, deliveryIds);
+  const target = getDeliveryTarget(delivery);
+  async function computeChange(options?: JobReadOptions): Promise<OptionalChange<Job | null>> {
+    const { job, updateTimes } = await readJobSnapshot(context.firestore, target, options);
     const stored = findDelivery(job, delivery.id);
     if (!job || !stored) return { before: job, after: null, updateTimes };
     const changed = transitionDelivery(stored, event, job.fax, context.clock.now());
@@ -126,7 +128,7 @@ export async function commitDeliveryEvent(
 
   const changedJob = await commitJobChange(context, delivery.accountId, async () => {
     // Only the entry's summary needs the other deliveries, and most polls leave the entry alone.
-    const change = await computeChange([delivery.id]);
+    const change = await computeChange({ omitsOtherDeliveries: true });
     const { after } = change;
     if (!after || after.fax.deliveryIds.length === 1) return change;
     const isEntryChanged = listDeliveryChanges({ ...change, after }).some(isVisibleChange);

@@ -7,11 +7,15 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 
+import { LINE_RESOURCE, getAccountLineResource } from '@/domain/delivery/delivery-state';
+
 import { SCHEMA_VERSION, getServerCollection } from '../platform/account-scope';
 import { hashValue } from './job-records';
 
 /** The number of random lines to read before listing every line in use. */
 const SAMPLE_SIZE = 4;
+/** 50 pages take half an hour, so one fax to many recipients would otherwise block every account. */
+const MAX_LINE_SHARE_PER_ACCOUNT = 2 / 3;
 
 /** Stored at `lines/<index>` for the duration of a call. */
 export interface LineRecord {
@@ -41,28 +45,32 @@ function getNumberLockRef(firestore: Firestore, toNumber: string): DocumentRefer
   return getServerCollection<object>(firestore, 'numberLocks').doc(hashValue(toNumber));
 }
 
-export async function isNumberInCall(firestore: Firestore, toNumber: string): Promise<boolean> {
-  return (await getNumberLockRef(firestore, toNumber).get()).exists;
-}
-
-/** The choice is random so that concurrent claims rarely collide. Null when every line is in use. */
-export async function findFreeLineId(
+/** Selects a free line at random, so that concurrent claims rarely collide. Takes no locks. */
+export async function selectLine(
   firestore: Firestore,
   lineCount: number,
-): Promise<string | null> {
+  { accountId, toNumber }: Pick<LineRecord, 'accountId' | 'toNumber'>,
+): Promise<{ lineId: string } | { blockingResource: string }> {
   const lines = getLineCollection(firestore);
   const firstIndex = randomInt(lineCount);
   const lineIds = Array.from({ length: lineCount }, (_, offset) =>
     String((firstIndex + offset) % lineCount),
   );
-  const sample = await firestore.getAll(
-    ...lineIds.slice(0, SAMPLE_SIZE).map((id) => lines.doc(id)),
-  );
+  const sampleRefs = lineIds.slice(0, SAMPLE_SIZE).map((id) => lines.doc(id));
+  const [[numberLock, ...sample], accountLines] = await Promise.all([
+    firestore.getAll(getNumberLockRef(firestore, toNumber), ...sampleRefs),
+    lines.where('accountId', '==', accountId).select().get(),
+  ]);
+  if (numberLock.exists) return { blockingResource: toNumber };
+  if (accountLines.size >= lineCount * MAX_LINE_SHARE_PER_ACCOUNT) {
+    return { blockingResource: getAccountLineResource(accountId) };
+  }
   const freeLine = sample.find((snapshot) => !snapshot.exists);
-  if (freeLine) return freeLine.id;
+  if (freeLine) return { lineId: freeLine.id };
 
   const usedLineIds = new Set((await lines.select().get()).docs.map(({ id }) => id));
-  return lineIds.find((id) => !usedLineIds.has(id)) ?? null;
+  const lineId = lineIds.find((id) => !usedLineIds.has(id));
+  return lineId === undefined ? { blockingResource: LINE_RESOURCE } : { lineId };
 }
 
 export async function findLine(

@@ -2,11 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
-import {
-  type DeliveryEvent,
-  LINE_RESOURCE,
-  getActiveAttempt,
-} from '@/domain/delivery/delivery-state';
+import { type DeliveryEvent, getActiveAttempt } from '@/domain/delivery/delivery-state';
 
 import { findAccount } from '../accounts/account-record';
 import { chargeAllowance, hasAllowance, readAllowance } from '../accounts/allowance';
@@ -18,11 +14,12 @@ import {
   type OutgoingFaxRecord,
   findDelivery,
   getDeliveryKey,
+  getDeliveryTarget,
   replaceDeliveries,
   transitionDelivery,
 } from './job-records';
 import { changeJob } from './job-store';
-import { acquireLine, findFreeLineId, isNumberInCall } from './lines';
+import { acquireLine, selectLine } from './lines';
 import { getRefusalReason } from './send-permission';
 
 interface ClaimRequest {
@@ -45,16 +42,17 @@ async function claimDelivery(
     transitionDelivery(delivery, event, fax, now);
 
   // Lines are read outside the transaction, so that claims for different jobs share no lock.
-  const [account, isNumberBusy, lineId] = await Promise.all([
+  const [account, selection] = await Promise.all([
     findAccount(firestore, delivery.accountId, transaction),
-    isNumberInCall(firestore, delivery.toNumber),
-    findFreeLineId(firestore, carrier.lineCount),
+    selectLine(firestore, carrier.lineCount, delivery),
   ]);
   const reason = getRefusalReason(settings, account, delivery.toNumber);
   if (reason) return applyEvent({ type: 'refused', reason });
   if (!isCarrierReachable) return applyEvent({ type: 'carrier_unreachable', attemptId });
-  if (isNumberBusy) return applyEvent({ type: 'blocked', resource: delivery.toNumber });
-  if (lineId === null) return applyEvent({ type: 'blocked', resource: LINE_RESOURCE });
+  if ('blockingResource' in selection) {
+    return applyEvent({ type: 'blocked', resource: selection.blockingResource });
+  }
+  const { lineId } = selection;
 
   // A first call and a resend were charged when the user asked for them.
   const isAutomaticRetry = delivery.attemptsMade > 0 && !delivery.isManual;
@@ -80,7 +78,7 @@ function commitClaim(
   delivery: DeliveryRecord,
   request: ClaimRequest,
 ): Promise<Job | null> {
-  return changeJob(context, delivery, async ({ job }, transaction) => {
+  return changeJob(context, getDeliveryTarget(delivery), async ({ job }, transaction) => {
     const stored = findDelivery(job, delivery.id);
     if (!job || !stored) return null;
     const claimed = await claimDelivery(context, transaction, { stored, fax: job.fax }, request);
@@ -106,6 +104,9 @@ export async function startCall(context: ServerContext, delivery: DeliveryRecord
     changed.waitingFor !== delivery.waitingFor
   ) {
     // A call that ended just before the commit found no waiter to wake, so check once more.
-    await startCall(context, changed);
+    const selection = await selectLine(context.firestore, context.carrier.lineCount, changed);
+    const isStillBlocked =
+      'blockingResource' in selection && selection.blockingResource === changed.waitingFor;
+    if (!isStillBlocked) await startCall(context, changed);
   }
 }

@@ -6,6 +6,10 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.NOT_FOUND,
 ];
 
+export function isWriteConflict(error: unknown): boolean {
+  return CONFLICT_CODES.includes((error as { code?: unknown }).code);
+}
+
 /**
  * Returns false when a concurrent write broke one of the preconditions of `write`. Competing
  * transactions wait seconds for each other's read locks; competing conditional writes do not.
@@ -15,7 +19,7 @@ export async function tryConditionalWrite(write: Promise<unknown>): Promise<bool
     await write;
     return true;
   } catch (error) {
-    if (CONFLICT_CODES.includes((error as { code?: unknown }).code)) return false;
+    if (isWriteConflict(error)) return false;
     throw error;
   }
 }

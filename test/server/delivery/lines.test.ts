@@ -83,3 +83,25 @@ test('the sweep releases the lines of an account that was deleted during its cal
   await server.advanceTime(MINUTE_MS);
   expect((await sender.getFax(faxId)).entry.deliveredCount).toBe(5);
 });
+
+describe('with three lines, an account with five recipients', () => {
+  let faxId: string;
+
+  beforeEach(async () => {
+    jest.replaceProperty(server.carrier, 'lineCount', 3);
+    faxId = await sender.submitFax({ recipients: FIVE_NUMBERS });
+    await server.advanceTime(0);
+  });
+
+  test("leaves a line for another account's fax", async () => {
+    await (await createSender(server)).submitFax();
+    await server.advanceTime(0);
+    expect(server.carrier.getCallsTo(TEST_NUMBERS.ok.number)).toHaveLength(1);
+  });
+
+  test('starts its next call as soon as one of its own ends', async () => {
+    await server.runUntilIdle();
+    const { attempts } = await sender.getFax(faxId);
+    expect(attempts.at(-1)?.startedAt).toBe(attempts[2].endedAt);
+  });
+});

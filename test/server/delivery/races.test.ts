@@ -86,7 +86,7 @@ test('a cancel that commits after a claim has read the job prevents the call', a
   const getAll = firestore.getAll.bind(firestore);
   // A claim looks for a free line between its read of the job and its commit.
   jest.spyOn(firestore, 'getAll').mockImplementation(async (...refs) => {
-    const isLineRead = 'path' in refs[0] && refs[0].path.startsWith('lines/');
+    const isLineRead = refs.some((ref) => 'path' in ref && ref.path.startsWith('lines/'));
     if (isLineRead) await sender.call('cancelJob', { faxId });
     return getAll(...refs);
   });
