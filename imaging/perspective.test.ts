@@ -86,9 +86,13 @@ describe('warpPage', () => {
           x: Math.abs(x - offsets[index].x),
           y: Math.abs(y - offsets[index].y),
         }));
-        expect(warpPage(createGreyImage(photoSize, 200), corners, pageSize)).toEqual(
-          createGreyImage(pageSize, 200),
+        const { pixels, ...actualSize } = warpPage(
+          createGreyImage(photoSize, 200),
+          corners,
+          pageSize,
         );
+        expect(actualSize).toEqual(pageSize);
+        expect(pixels.join()).toBe(createGreyImage(pageSize, 200).pixels.join());
       }),
       { ...PROPERTY_OPTIONS, numRuns: 500 },
     );

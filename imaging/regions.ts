@@ -17,8 +17,10 @@ export function visitNeighbours(
 export function findRegions({ width, pixels: mask }: GreyImage): Int32Array[] {
   const pending = mask.slice();
   const lastRowStart = mask.length - width;
+  let pixelCount = 0;
+  for (let index = mask.length - 1; index >= 0; index--) pixelCount += mask[index];
   // The regions are consecutive slices of one breadth-first queue.
-  const queue = new Int32Array(mask.length);
+  const queue = new Int32Array(pixelCount);
   let queueLength = 0;
   const enqueuePixel = (index: number): void => {
     pending[index] = 0;

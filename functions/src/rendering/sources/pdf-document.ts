@@ -8,6 +8,7 @@ import { HeapLimitError, loadPdfium } from './pdfium';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
+const READ_SUCCEEDED = 1;
 /** A WebAssembly heap never shrinks, so an instance that outgrows this is discarded. */
 const MAX_RETAINED_HEAP_BYTES = 64 * MEGABYTE;
 
@@ -33,15 +34,41 @@ function isTruncated({ buffer, byteOffset, length }: Uint8Array): boolean {
   return !['startxref', 'trailer', '%%EOF'].some((keyword) => tail.includes(keyword));
 }
 
+/** Creates an FPDF_FILEACCESS, through which PDFium reads the shared bytes without a copy. */
+function createFileAccess(
+  { pdfium }: WrappedPdfiumModule,
+  bytes: Uint8Array,
+): { pointer: number; release(): void } {
+  function readBlock(
+    _userData: number,
+    offset: number,
+    outputPointer: number,
+    byteCount: number,
+  ): number {
+    pdfium.HEAPU8.set(bytes.subarray(offset, offset + byteCount), outputPointer);
+    return READ_SUCCEEDED;
+  }
+  const readBlockPointer = pdfium.addFunction(readBlock, 'iiiii');
+  // m_FileLen, m_GetBlock and m_Param.
+  const fields = Uint32Array.of(bytes.length, readBlockPointer, 0);
+  const pointer = pdfium.wasmExports.malloc(fields.byteLength);
+  pdfium.HEAPU8.set(new Uint8Array(fields.buffer), pointer);
+  return {
+    pointer,
+    release() {
+      pdfium.wasmExports.free(pointer);
+      pdfium.removeFunction(readBlockPointer);
+    },
+  };
+}
+
 function openPdf(library: WrappedPdfiumModule, { id, bytes }: SourceFile): CachedPdf {
   if (isTruncated(bytes)) throw new ApiError('file_damaged', 'The PDF ends before its trailer');
-  const { malloc, free } = library.pdfium.wasmExports;
-  const bytesPointer = malloc(bytes.length);
-  library.pdfium.HEAPU8.set(bytes, bytesPointer);
-  const documentHandle = library.FPDF_LoadMemDocument(bytesPointer, bytes.length, '');
+  const fileAccess = createFileAccess(library, bytes);
+  const documentHandle = library.FPDF_LoadCustomDocument(fileAccess.pointer, '');
   if (!documentHandle) {
     const errorCode = library.FPDF_GetLastError();
-    free(bytesPointer);
+    fileAccess.release();
     throw errorCode === FPDF_ERR_PASSWORD || errorCode === FPDF_ERR_SECURITY
       ? new ApiError('file_password_protected', 'The PDF needs a password')
       : new ApiError('file_damaged', `PDFium could not open the file: error ${errorCode}`);
@@ -58,7 +85,7 @@ function openPdf(library: WrappedPdfiumModule, { id, bytes }: SourceFile): Cache
       library.PDFiumExt_ExitFormFillEnvironment(formHandle);
       library.PDFiumExt_CloseFormFillInfo(formInfoPointer);
       library.FPDF_CloseDocument(documentHandle);
-      free(bytesPointer);
+      fileAccess.release();
     },
   };
 }
