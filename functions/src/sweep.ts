@@ -1,4 +1,5 @@
 import { sweepDeletedAccounts } from './accounts/delete-account';
+import { sweepFormerUsers } from './accounts/former-users';
 import { sweepDeletedFaxes } from './archive/purge-faxes';
 import { sweepDeliveries, sweepEndedCalls, sweepOrphanedLines } from './delivery/sweep-deliveries';
 import { sweepDocuments } from './documents/sweep';
@@ -14,7 +15,13 @@ const SWEEP_TASK_GROUPS: SweepTasks[] = [
   { sweepDeliveries },
   { receiveInboundFaxes },
   { sweepOrphanedLines, sweepEndedCalls },
-  { sweepDeletedFaxes, sweepDocuments, sweepUnassignedFaxes, sweepDeletedAccounts },
+  {
+    sweepDeletedFaxes,
+    sweepDocuments,
+    sweepUnassignedFaxes,
+    sweepDeletedAccounts,
+    sweepFormerUsers,
+  },
 ];
 
 /** Does the work whose wake-up or callback was lost, and deletes what has expired. Never rejects. */

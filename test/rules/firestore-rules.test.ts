@@ -17,7 +17,7 @@ import {
 } from '@/functions/src/platform/account-scope';
 
 type Database = ReturnType<RulesTestContext['firestore']>;
-type Role = 'owner' | 'stranger' | 'visitor';
+type Role = 'owner' | 'otherUser' | 'signedOutUser';
 
 const ACCOUNT_PATH = 'accounts/owner';
 const ENTRY_PATH = `${ACCOUNT_PATH}/entries/fax`;
@@ -39,15 +39,15 @@ beforeAll(async () => {
   });
   databases = {
     owner: environment.authenticatedContext('owner').firestore(),
-    stranger: environment.authenticatedContext('stranger').firestore(),
-    visitor: environment.unauthenticatedContext().firestore(),
+    otherUser: environment.authenticatedContext('otherUser').firestore(),
+    signedOutUser: environment.unauthenticatedContext().firestore(),
   };
   await environment.withSecurityRulesDisabled(async (context) => {
     const database = context.firestore();
     const entry = { status: 'failed', read: false, note: '', updatedAt: Timestamp.fromMillis(1) };
     const batch = database.batch();
     batch.set(database.doc(ACCOUNT_PATH), { canSend: false, incomingFaxNumber: '+982191000000' });
-    batch.set(database.doc('accounts/stranger'), { canSend: true });
+    batch.set(database.doc('accounts/otherUser'), { canSend: true });
     batch.set(database.doc(ENTRY_PATH), { ...entry, deleted: false });
     batch.set(database.doc(DELETED_ENTRY_PATH), { ...entry, deleted: true });
     for (const path of COLLECTION_PATHS) {
@@ -62,7 +62,7 @@ function updateEntry(role: Role, changes: object, path = ENTRY_PATH) {
   return databases[role].doc(path).update({ updatedAt: serverTimestamp(), ...changes });
 }
 
-describe.each<Role>(['owner', 'stranger', 'visitor'])('the %s', (role) => {
+describe.each<Role>(['owner', 'otherUser', 'signedOutUser'])('the %s', (role) => {
   test.each(COLLECTION_PATHS)('cannot create, update or delete in %s', async (path) => {
     await assertFails(databases[role].doc(`${path}/newRecord`).set({ accountId: role }));
     await assertFails(databases[role].doc(`${path}/record`).update({ status: 'delivered' }));
@@ -96,7 +96,7 @@ describe.each<Role>(['owner', 'stranger', 'visitor'])('the %s', (role) => {
   });
 });
 
-describe.each<Role>(['stranger', 'visitor'])('the %s', (role) => {
+describe.each<Role>(['otherUser', 'signedOutUser'])('the %s', (role) => {
   test('cannot read the account', async () => {
     await assertFails(databases[role].doc(ACCOUNT_PATH).get());
   });

@@ -1,9 +1,13 @@
 import { DAY_MS, HOUR_MS } from '@/domain/limits';
 import { FINAL_PURGE_DELAY_MS, PURGE_BATCH_SIZE } from '@/functions/src/accounts/delete-account';
+import {
+  MAX_QUARANTINED_NUMBER_COUNT,
+  findFormerUser,
+} from '@/functions/src/accounts/former-users';
 import { NUMBER_QUARANTINE_MS } from '@/functions/src/accounts/number-pool';
 import { type AccountHolder, listEntries, pushInboundFax } from '@/test/support/archive';
 import { createPopulatedAccount } from '@/test/support/populated-account';
-import { createSender, getOkNumber } from '@/test/support/sender';
+import { type Sender, createSender, getOkNumber } from '@/test/support/sender';
 import { readAccountData } from '@/test/support/stored-data';
 import { type TestServer, startTestServer } from '@/test/support/test-server';
 
@@ -118,5 +122,46 @@ describe('the number of a deleted account', () => {
     await singleNumberServer.runSweep();
 
     expect(await listEntries(nextOwner)).toEqual([]);
+  });
+});
+
+describe('a Google user who deletes the account and signs in again', () => {
+  let user: Sender;
+
+  beforeEach(async () => {
+    user = await createSender(server, 1);
+  });
+
+  async function recreateAccount() {
+    await user.call('deleteAccount', {});
+    user = await createSender(server, 1, user.identity);
+  }
+
+  test('stays suspended', async () => {
+    await user.updateAccount({ canSend: false });
+    await recreateAccount();
+    await expect(user.submitFax()).rejects.toMatchObject({ code: 'cannot_send' });
+  });
+
+  test('gets no new allowance on the same day', async () => {
+    await user.updateAccount({ dailyAllowance: { calls: 1 } });
+    await user.submitFax();
+    await recreateAccount();
+    await expect(user.submitFax()).rejects.toMatchObject({ code: 'allowance_exceeded' });
+  });
+
+  test('cannot exhaust the number pool', async () => {
+    for (let index = 0; index < MAX_QUARANTINED_NUMBER_COUNT; index++) {
+      expect(user.account.incomingFaxNumber).not.toBeNull();
+      await recreateAccount();
+    }
+    expect(user.account.incomingFaxNumber).toBeNull();
+  });
+
+  test('has no record of the deletion after the quarantine', async () => {
+    await recreateAccount();
+    server.clock.advanceBy(NUMBER_QUARANTINE_MS);
+    await server.runSweep();
+    expect(await findFormerUser(server.context.firestore, user.identity.sub)).toBeNull();
   });
 });

@@ -76,9 +76,9 @@ test.each(REQUEST_CASES.filter((request) => JSON.stringify(request).includes('un
   },
 );
 
-test("a stranger's requests change none of the owner's data", async () => {
-  const stranger = await server.createUser();
-  for (const { index } of REQUEST_CASES) await sendRequest(stranger.idToken, owner.ids, index);
+test("another account's requests change none of the owner's data", async () => {
+  const otherUser = await server.createUser();
+  for (const { index } of REQUEST_CASES) await sendRequest(otherUser.idToken, owner.ids, index);
   expect(await readAccountData(server, owner.accountId)).toEqual(ownerData);
 });
 

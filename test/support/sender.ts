@@ -4,9 +4,13 @@ import type { CallRequest } from '@/domain/api/calls';
 import { INITIAL_SEND_DEFAULTS, type SendOptions } from '@/domain/models/account';
 import { type SentFax } from '@/domain/models/fax';
 import { type AccountRecord, getAccountRef } from '@/functions/src/accounts/account-record';
+import { savePages } from '@/functions/src/documents/pages';
+import { encodePage } from '@/functions/src/rendering/encoded-page';
+import { placeOnPage } from '@/functions/src/rendering/page-layout';
+import { BLACK, createGreyImage } from '@/imaging/image';
 
 import { TEST_NUMBERS } from '../carrier/fake-numbers';
-import { renderTextPages } from './documents';
+import type { GoogleIdentity } from './api-user';
 import type { TestServer } from './test-server';
 
 export type Sender = Awaited<ReturnType<typeof createSender>>;
@@ -14,15 +18,23 @@ export type JobOverrides = Partial<Omit<CallRequest<'submitFax'>, 'options'>> & 
   options?: Partial<SendOptions>;
 };
 
+/** A black square. Storing it directly saves the start-up of a render worker. */
+const SAMPLE_PAGE = encodePage(placeOnPage(createGreyImage({ width: 200, height: 200 }, BLACK)));
+
 /** Returns a distinct Tehran number that takes the fax. */
 export function getOkNumber(index: number): string {
   return `+982166${String(index).padStart(6, '0')}`;
 }
 
-/** Creates an account with `pageCount` rendered pages, which its faxes hold by default. */
-export async function createSender(server: TestServer, pageCount = 2) {
-  const user = await server.createUser();
-  const pageIds = await renderTextPages(user, pageCount);
+/** Creates an account with `pageCount` pages, which its faxes hold by default. */
+export async function createSender(server: TestServer, pageCount = 2, identity?: GoogleIdentity) {
+  const user = await server.createUser(identity);
+  const pages = await savePages(server.context, user.accountId, {
+    sourceKey: 'sample',
+    origin: { source: 'text', upload: null, signatureIds: [] },
+    pages: Array(pageCount).fill(SAMPLE_PAGE),
+  });
+  const pageIds = pages.map((page) => page.id);
 
   const createRequest = (overrides: JobOverrides = {}): CallRequest<'submitFax'> => ({
     faxId: randomUUID(),

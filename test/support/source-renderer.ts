@@ -4,7 +4,11 @@ import { join } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { type Renderer, type RendererOptions, createRenderer } from '@/functions/src/rendering/renderer';
+import {
+  type Renderer,
+  type RendererOptions,
+  createRenderer,
+} from '@/functions/src/rendering/renderer';
 
 const ROOT_DIRECTORY = join(__dirname, '../..');
 
@@ -32,6 +36,9 @@ export function createSourceRenderer(options: Omit<RendererOptions, 'workerPath'
 }
 
 /** Creates a renderer whose timeouts never expire, so that no result depends on machine speed. */
-export function createTestRenderer(): Renderer {
-  return createSourceRenderer({ createTimeoutSignal: () => new AbortController().signal });
+export function createTestRenderer({ workersPerFile = 2 } = {}): Renderer {
+  return createSourceRenderer({
+    workersPerFile,
+    createTimeoutSignal: () => new AbortController().signal,
+  });
 }

@@ -59,7 +59,8 @@ export async function startTestServer(
     firestore: getFirestore(dataApp),
     auth: getAuth(authApp),
     fileStore: createDiskFileStore(fileDirectory),
-    renderer: createTestRenderer(),
+    // Starting a worker costs more than most test files spend on rendering.
+    renderer: createTestRenderer({ workersPerFile: 1 }),
     wakeUpQueue: {
       async enqueueWakeUp(wakeUp, dueAt) {
         pendingWakeUps.push({ wakeUp, dueAt });
@@ -101,8 +102,8 @@ export async function startTestServer(
     logRecords,
     signInUser,
     /** Signs a new user in and creates the account. */
-    async createUser() {
-      const user = await signInUser();
+    async createUser(identity?: GoogleIdentity) {
+      const user = await signInUser(identity);
       const { account } = await user.call('createAccount', {});
       return { ...user, account };
     },

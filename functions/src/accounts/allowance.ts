@@ -1,4 +1,10 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import {
+  type CollectionReference,
+  type DocumentReference,
+  FieldValue,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 import { ApiError } from '@/domain/api/errors';
 import { DAY_MS } from '@/domain/limits';
@@ -11,7 +17,7 @@ import type { AccountRecord } from './account-record';
 export type AllowanceName = keyof DailyAllowance;
 
 /** Stored at `usage/<AllowanceName>`. One record each, so uploads never contend with calls. */
-interface UsageRecord {
+export interface UsageRecord {
   schemaVersion: number;
   /** Midnight UTC at the start of the day that `usedAmount` counts. */
   dayStartedAt: number;
@@ -27,15 +33,22 @@ export interface Allowance {
   usageRef: DocumentReference<UsageRecord>;
 }
 
+export function getUsageCollection(
+  firestore: Firestore,
+  accountId: string,
+): CollectionReference<UsageRecord> {
+  return getAccountCollection<UsageRecord>(firestore, accountId, 'usage');
+}
+
 /** The read half: call it before the transaction's first write. */
 export async function readAllowance(
   { firestore, clock, settings }: ServerContext,
-  transaction: Transaction,
+  transaction: Transaction | null,
   account: AccountRecord,
   name: AllowanceName,
 ): Promise<Allowance> {
-  const usageRef = getAccountCollection<UsageRecord>(firestore, account.id, 'usage').doc(name);
-  const usage = (await transaction.get(usageRef)).data();
+  const usageRef = getUsageCollection(firestore, account.id).doc(name);
+  const usage = (await (transaction ? transaction.get(usageRef) : usageRef.get())).data();
   const dayStartedAt = Math.floor(clock.now() / DAY_MS) * DAY_MS;
   return {
     name,
@@ -74,4 +87,24 @@ export function chargeAllowance(
     dayStartedAt: allowance.dayStartedAt,
     usedAmount: allowance.usedAmount,
   });
+}
+
+/**
+ * Call it before rendering, so that a render that fails is charged too. It uses no transaction,
+ * because an account's renders run concurrently; together they can slightly exceed the limit.
+ */
+export async function chargeRenderedPages(
+  context: ServerContext,
+  account: AccountRecord,
+  pageCount: number,
+): Promise<void> {
+  const allowance = await readAllowance(context, null, account, 'renderedPages');
+  assertAllowance(allowance, pageCount);
+  const isFirstChargeToday = allowance.usedAmount === 0;
+  const usage = {
+    schemaVersion: SCHEMA_VERSION,
+    dayStartedAt: allowance.dayStartedAt,
+    usedAmount: isFirstChargeToday ? pageCount : FieldValue.increment(pageCount),
+  };
+  await allowance.usageRef.set(usage, { merge: true });
 }

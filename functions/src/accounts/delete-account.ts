@@ -13,6 +13,7 @@ import {
 import { runIsolated } from '../platform/run-isolated';
 import type { ServerContext } from '../platform/server-context';
 import { findAccount, getAccountRef } from './account-record';
+import { recordFormerUser } from './former-users';
 import { quarantineNumber } from './number-pool';
 
 /** Longer than the one-hour lifetime of an ID token. */
@@ -86,7 +87,9 @@ async function purgeAccount(
 export async function deleteAccount(context: ServerContext, accountId: string): Promise<void> {
   const { firestore, clock } = context;
   await firestore.runTransaction(async (transaction) => {
-    const number = (await findAccount(firestore, accountId, transaction))?.incomingFaxNumber;
+    const account = await findAccount(firestore, accountId, transaction);
+    if (account) await recordFormerUser(context, transaction, account);
+    const number = account?.incomingFaxNumber;
     if (number) quarantineNumber(context, transaction, number);
     transaction.delete(getAccountRef(firestore, accountId));
     transaction.set(getDeletionCollection(firestore).doc(accountId), {

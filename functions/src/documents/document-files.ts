@@ -1,6 +1,9 @@
 // pdf-lib and sharp are imported on first use, because most requests need neither.
 import { ApiError } from '@/domain/api/errors';
+import { MAX_PAGE_COUNT } from '@/domain/limits';
 
+import { requireAccount } from '../accounts/account-record';
+import { chargeRenderedPages } from '../accounts/allowance';
 import type { FileStore } from '../platform/file-store';
 import type { ServerContext } from '../platform/server-context';
 import { buildFaxTiff } from '../rendering/formats/tiff-writer';
@@ -49,6 +52,11 @@ export async function readDocumentPdf(
   const path = `${record.directory}/document.pdf`;
   const storedPdf = await fileStore.readFile(path);
   if (storedPdf) return storedPdf;
+
+  // Each edit of a job can make a new Document, and so a new file. The charge has a ceiling
+  // because the account does not choose the length of a received fax.
+  const account = await requireAccount(firestore, accountId);
+  await chargeRenderedPages(context, account, Math.min(record.pageCount, MAX_PAGE_COUNT));
 
   const { buildFaxPdf } = await import('../rendering/formats/pdf-writer');
   const pageData = await readDocumentData(fileStore, record);

@@ -2,6 +2,7 @@ import type { CallResponse, ParsedRequest } from '@/domain/api/calls';
 import { pageSchema } from '@/domain/models/document';
 
 import { type AccountRecord, requireAccount } from '../accounts/account-record';
+import { chargeRenderedPages } from '../accounts/allowance';
 import type { ServerContext } from '../platform/server-context';
 import type { EncodedPage } from '../rendering/encoded-page';
 import { renderFile } from '../rendering/render-file';
@@ -76,6 +77,8 @@ export async function renderPages(
     const page = pageSchema.parse(await requirePage(context, accountId, source.pageId));
     return { sourcePageCount: 1, pages: [page].slice(firstPageIndex) };
   }
+  const isMultiPageSource = source.kind === 'file' || source.kind === 'text';
+  await chargeRenderedPages(context, account, isMultiPageSource ? request.pageLimit : 1);
   const { sourcePageCount, pages, origin } = await renderSource(context, account, request);
   const sourceKey = JSON.stringify([source, rotation]);
   return {
@@ -89,8 +92,9 @@ export async function annotatePage(
   accountId: string,
   { pageId, overlayUploadId, annotations }: ParsedRequest<'annotatePage'>,
 ): Promise<CallResponse<'annotatePage'>> {
-  await requireAccount(context.firestore, accountId);
+  const account = await requireAccount(context.firestore, accountId);
   const original = await requirePage(context, accountId, pageId);
+  await chargeRenderedPages(context, account, 1);
   const [data, overlay] = await Promise.all([
     readPageData(context.fileStore, original),
     readUpload(context, accountId, overlayUploadId),

@@ -15,6 +15,9 @@ import { type SourceFile, createSourceFile } from '../rendering/source-file';
 import { UPLOAD_LIFETIME_MS, type UploadRecord, getCollection } from './records';
 import { BINARY_CONTENT_TYPE, mapFileOperations } from './stored-files';
 
+/** Makes the allowance limit the number of uploads as well as their bytes. */
+const MIN_CHARGED_BYTES = 64 * 1024;
+
 function createUploadMissingError(uploadId: string): ApiError {
   return new ApiError('upload_missing', `Upload ${uploadId} is incomplete or has expired`, {
     uploadId,
@@ -49,7 +52,7 @@ export async function startUpload(
     const existingUpload = (await transaction.get(uploadRef)).data();
     if (!existingUpload) {
       const allowance = await readAllowance(context, transaction, account, 'uploadBytes');
-      chargeAllowance(transaction, allowance, byteCount);
+      chargeAllowance(transaction, allowance, Math.max(byteCount, MIN_CHARGED_BYTES));
     } else if (existingUpload.byteCount !== byteCount) {
       throw new ApiError(
         'invalid_request',

@@ -27,6 +27,7 @@ export const SERVER_COLLECTION_NAMES = [
   'discardedFiles',
   'endedCalls',
   'faxNumbers',
+  'formerUsers',
   'inboundLeases',
   'lines',
   'numberLocks',

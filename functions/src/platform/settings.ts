@@ -6,6 +6,7 @@ export interface DailyAllowance {
   pages: number;
   calls: number;
   uploadBytes: number;
+  renderedPages: number;
 }
 
 export interface ServerSettings {
@@ -35,6 +36,7 @@ const environmentSchema = z.object({
   DAILY_PAGE_ALLOWANCE: allowanceSchema.default(2000),
   DAILY_CALL_ALLOWANCE: allowanceSchema.default(300),
   DAILY_UPLOAD_ALLOWANCE_MB: allowanceSchema.default(500),
+  DAILY_RENDER_ALLOWANCE: allowanceSchema.default(10_000),
 });
 
 /** Throws an error that names each missing or invalid variable. */
@@ -53,6 +55,7 @@ export function readServerSettings(
       pages: result.data.DAILY_PAGE_ALLOWANCE,
       calls: result.data.DAILY_CALL_ALLOWANCE,
       uploadBytes: result.data.DAILY_UPLOAD_ALLOWANCE_MB * MEGABYTE,
+      renderedPages: result.data.DAILY_RENDER_ALLOWANCE,
     },
   };
 }

@@ -26,7 +26,10 @@ export async function renderReceivedTiff(
   renderer: Renderer,
   { id, bytes }: SourceFile,
 ): Promise<ReceivedPages> {
-  const options = { fileId: id, queueSignal: renderer.createTimeoutSignal(RECEIVED_QUEUE_TIMEOUT_MS) };
+  const options = {
+    fileId: id,
+    queueSignal: renderer.createTimeoutSignal(RECEIVED_QUEUE_TIMEOUT_MS),
+  };
   const listing = await renderer.runTask(
     'listTiffDirectories',
     [bytes, MAX_RECEIVED_PAGE_COUNT],

@@ -9,6 +9,8 @@ import type { TimeoutSignalFactory, WorkerPool } from './worker-pool';
 export interface RendererOptions {
   /** The absolute path of the bundle of `worker.ts`. */
   workerPath: string;
+  /** The pool has one more. Defaults to the number of cores, up to MAX_WORKERS_PER_FILE. */
+  workersPerFile?: number;
   /** Times the wait for a worker, and each task. Defaults to `AbortSignal.timeout`. */
   createTimeoutSignal?: TimeoutSignalFactory;
 }
@@ -33,8 +35,11 @@ export interface Renderer {
 }
 
 /** Loads no image library and starts no thread until the first task. */
-export function createRenderer({ workerPath, createTimeoutSignal = (timeoutMs) => AbortSignal.timeout(timeoutMs) }: RendererOptions): Renderer {
-  const workersPerFile = Math.min(availableParallelism(), MAX_WORKERS_PER_FILE);
+export function createRenderer({
+  workerPath,
+  workersPerFile = Math.min(availableParallelism(), MAX_WORKERS_PER_FILE),
+  createTimeoutSignal = (timeoutMs) => AbortSignal.timeout(timeoutMs),
+}: RendererOptions): Renderer {
   const limitersByFileId = new Map<string, { limit: LimitFunction; taskCount: number }>();
   let poolPromise: Promise<WorkerPool> | null = null;
 
@@ -66,7 +71,7 @@ export function createRenderer({ workerPath, createTimeoutSignal = (timeoutMs) =
       return (await (fileId ? limitFileTasks(fileId, run) : run())) as TaskResult<typeof name>;
     },
     createTimeoutSignal,
- async close() {
+    async close() {
       await (await poolPromise)?.close();
     },
   };

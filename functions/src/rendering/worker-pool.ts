@@ -22,7 +22,11 @@ export interface WorkerPool {
   close(): Promise<void>;
 }
 
-export function createWorkerPool(workerPath: string, workerCount: number, createTimeoutSignal: TimeoutSignalFactory): WorkerPool {
+export function createWorkerPool(
+  workerPath: string,
+  workerCount: number,
+  createTimeoutSignal: TimeoutSignalFactory,
+): WorkerPool {
   // On macOS, Pango would otherwise use Core Text, which ignores the bundled fonts.
   process.env.PANGOCAIRO_BACKEND = 'fontconfig';
   const piscina = new Piscina<TaskRequest, TaskResponse>({

@@ -5,6 +5,7 @@ import { MAX_FAX_BYTES, MEGABYTE, UPLOAD_CHUNK_BYTES } from '@/domain/limits';
 import { readUpload } from '@/functions/src/documents/uploads';
 import type { ApiUser } from '@/test/support/api-user';
 import { renderSource, uploadChunk } from '@/test/support/documents';
+import { createSender } from '@/test/support/sender';
 import { type TestServer, startTestServer } from '@/test/support/test-server';
 
 const bytes = randomBytes(2 * UPLOAD_CHUNK_BYTES + 10);
@@ -67,5 +68,14 @@ test('an upload is charged to the allowance once, however often it resumes', asy
   await call('startUpload', { uploadId, byteCount: MAX_FAX_BYTES });
   await expect(
     call('startUpload', { uploadId: 'second', byteCount: 11 * MEGABYTE }),
+  ).rejects.toMatchObject({ code: 'allowance_exceeded' });
+});
+
+test('one-byte uploads are limited in number', async () => {
+  const sender = await createSender(server, 1);
+  await sender.updateAccount({ dailyAllowance: { uploadBytes: 100_000 } });
+  await sender.call('startUpload', { uploadId, byteCount: 1 });
+  await expect(
+    sender.call('startUpload', { uploadId: 'second', byteCount: 1 }),
   ).rejects.toMatchObject({ code: 'allowance_exceeded' });
 });
