@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import type { ArchiveFilters, Entry } from '../models/entry';
-import { matchesFilters } from './filters';
+import { createEntryFilter } from './filters';
 import { createSearchTokens, matchesSearchToken } from './search-tokens';
 
 const entry: Entry = {
@@ -30,11 +30,11 @@ test.each<[ArchiveFilters, boolean]>([
   [{ toTime: 1001 }, true],
   [{ toTime: 1000 }, false],
 ])('filters %j match: %s', (filters, expected) => {
-  expect(matchesFilters(entry, filters)).toBe(expected);
+  expect(createEntryFilter(filters)(entry)).toBe(expected);
 });
 
 test('a deleted entry never matches', () => {
-  expect(matchesFilters({ ...entry, deleted: true }, {})).toBe(false);
+  expect(createEntryFilter({})({ ...entry, deleted: true })).toBe(false);
 });
 
 test.each([
@@ -54,11 +54,11 @@ test.each([
   '0012',
   ' \u200f',
 ])('search %j finds the entry', (search) => {
-  expect(matchesFilters(entry, { search })).toBe(true);
+  expect(createEntryFilter({ search })(entry)).toBe(true);
 });
 
 test.each(['02188776656', '+55', '06655', '031', 'office'])('search %j finds nothing', (search) => {
-  expect(matchesFilters(entry, { search })).toBe(false);
+  expect(createEntryFilter({ search })(entry)).toBe(false);
 });
 
 test('the stored tokens and the in-memory match agree', () => {

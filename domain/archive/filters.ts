@@ -45,8 +45,3 @@ export function createEntryFilter(filters: ArchiveFilters): (entry: Entry) => bo
     (searchToken === null ||
       entry.numbers.some((number) => matchesSearchToken(number, searchToken)));
 }
-
-/** Tests one entry. For a list, `createEntryFilter` normalizes `filters` only once. */
-export function matchesFilters(entry: Entry, filters: ArchiveFilters): boolean {
-  return createEntryFilter(filters)(entry);
-}
