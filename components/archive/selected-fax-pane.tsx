@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { JobDetailScreen } from '@/components/job/job-detail-screen';
+import { FaxViewerScreen, JobDetailScreen } from '@/components/deferred/screens';
 import { EmptyState } from '@/components/ui/empty-state';
-import { FaxViewerScreen } from '@/components/viewer/fax-viewer-screen';
 import { useLocale } from '@/contexts/locale-context';
 import { useEntry } from '@/hooks/use-entries';
 

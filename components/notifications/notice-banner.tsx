@@ -2,9 +2,9 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { router, useGlobalSearchParams } from 'expo-router';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FadeInView } from '@/components/deferred/animations';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { RADIUS, SPACE } from '@/constants/layout';
@@ -59,7 +59,7 @@ export function NoticeBanner({
   if (isFaxOnScreen && faxCount === 1) return null;
   return (
     <View role="status" style={[styles.container, { top: insets.top + SPACE.xs }]}>
-      <Animated.View entering={FadeInUp} style={styles.banner}>
+      <FadeInView isFromTop style={styles.banner}>
         <Row
           icon={icon}
           title={title}
@@ -75,7 +75,7 @@ export function NoticeBanner({
           color="secondInk"
           onPress={dismiss}
         />
-      </Animated.View>
+      </FadeInView>
     </View>
   );
 }

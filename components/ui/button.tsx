@@ -1,23 +1,14 @@
 import type { ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  Pressable,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-
+import { ScalingPressable } from '@/components/deferred/animations';
 import type { ColorName } from '@/constants/colors';
 import {
   DISABLED_OPACITY,
   LARGE_CONTROL_HEIGHT,
   MIN_TARGET_SIZE,
   OUTLINE_WIDTH,
-  PRESS_SCALE,
   RADIUS,
-  SHORT_ANIMATION_MS,
   SPACE,
 } from '@/constants/layout';
 import { useColors } from '@/contexts/color-scheme-context';
@@ -25,8 +16,6 @@ import { playHaptic } from '@/services/haptics';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 type Variant = 'filled' | 'tonal' | 'outlined' | 'plain' | 'destructive';
 
@@ -71,18 +60,14 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const { label: labelColor, fill, border } = VARIANT_COLORS[variant];
 
   return (
-    <AnimatedPressable
+    <ScalingPressable
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPressIn={() => scale.set(withTiming(PRESS_SCALE, { duration: SHORT_ANIMATION_MS }))}
-      onPressOut={() => scale.set(withTiming(1, { duration: SHORT_ANIMATION_MS }))}
       onPress={() => {
         playHaptic('press');
         onPress();
@@ -94,7 +79,6 @@ export function Button({
         border && { borderColor: colors[border], borderWidth: OUTLINE_WIDTH },
         isDisabled && styles.disabled,
         style,
-        scaleStyle,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
@@ -107,7 +91,7 @@ export function Button({
       >
         {label}
       </Text>
-    </AnimatedPressable>
+    </ScalingPressable>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/layout';
@@ -9,6 +8,7 @@ import { useColors } from '@/contexts/color-scheme-context';
 import { useLocale } from '@/contexts/locale-context';
 
 import { DirectionView } from './direction-view';
+import { GestureRoot } from './gesture-root';
 
 interface OverlayProps extends PropsWithChildren {
   isVisible: boolean;
@@ -46,7 +46,7 @@ export function Overlay({
       onDismiss={onDismiss}
     >
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView>
+      <GestureRoot>
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.fill, { backgroundColor: colors.scrim }]}
@@ -64,7 +64,7 @@ export function Overlay({
             {children}
           </DirectionView>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

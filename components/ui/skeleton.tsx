@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
 
+import { Pulse } from '@/components/deferred/animations';
 import { RADIUS } from '@/constants/layout';
 import { useColors } from '@/contexts/color-scheme-context';
-
-import { Pulse } from './pulse';
 
 interface SkeletonProps {
   width?: DimensionValue;

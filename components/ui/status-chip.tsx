@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Pulse } from '@/components/deferred/animations';
 import type { Tone } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useColors } from '@/contexts/color-scheme-context';
@@ -8,7 +9,6 @@ import { useLocale } from '@/contexts/locale-context';
 import type { EntryStatus } from '@/domain/models/entry';
 
 import { Icon, type IconName } from './icon';
-import { Pulse } from './pulse';
 import { Text } from './text';
 
 /** A status without an icon is a call in progress, and shows the pulsing dot. */

@@ -1,16 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  MIN_TARGET_SIZE,
-  RADIUS,
-  SCREEN_GUTTER,
-  SHORT_ANIMATION_MS,
-  SPACE,
-} from '@/constants/layout';
+import { FadeInView } from '@/components/deferred/animations';
+import { MIN_TARGET_SIZE, RADIUS, SCREEN_GUTTER, SPACE } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/color-scheme-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useToastStore } from '@/hooks/use-toast-store';
@@ -44,7 +38,7 @@ export function Toast(): ReactNode {
   return (
     <View role="status" style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       {toast && (
-        <Animated.View entering={FadeIn.duration(SHORT_ANIMATION_MS)} style={styles.toast}>
+        <FadeInView style={styles.toast}>
           <Text color="paper" style={styles.message}>
             {toast.message}
           </Text>
@@ -55,7 +49,7 @@ export function Toast(): ReactNode {
               </Text>
             </Touchable>
           )}
-        </Animated.View>
+        </FadeInView>
       )}
     </View>
   );

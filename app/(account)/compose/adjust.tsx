@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useLocalSearchParams } from 'expo-router';
 
-import { AdjustScreen } from '@/components/scanner/adjust-screen';
+import { AdjustScreen } from '@/components/deferred/screens';
 import { ColorSchemeContext } from '@/contexts/color-scheme-context';
 
 export default function AdjustRoute(): ReactNode {

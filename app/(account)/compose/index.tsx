@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ComposeScreen } from '@/components/compose/compose-screen';
+import { ComposeScreen } from '@/components/deferred/screens';
 
 export default function ComposeRoute(): ReactNode {
   return <ComposeScreen />;

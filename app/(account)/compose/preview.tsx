@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useLocalSearchParams } from 'expo-router';
 
-import { PreviewScreen } from '@/components/compose/preview-screen';
+import { PreviewScreen } from '@/components/deferred/screens';
 
 export default function PreviewRoute(): ReactNode {
   const { pageId } = useLocalSearchParams<{ pageId?: string }>();

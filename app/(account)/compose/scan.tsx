@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { ScannerScreen } from '@/components/scanner/scanner-screen';
+import { ScannerScreen } from '@/components/deferred/screens';
 import { ColorSchemeContext } from '@/contexts/color-scheme-context';
 
 export default function ScanRoute(): ReactNode {

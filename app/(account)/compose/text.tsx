@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
-import { TextScreen } from '@/components/compose/text-screen';
+import { TextScreen } from '@/components/deferred/screens';
 import { idSchema } from '@/domain/models/primitives';
 
 export default function TextRoute(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useLocalSearchParams } from 'expo-router';
 
-import { FaxViewerScreen } from '@/components/viewer/fax-viewer-screen';
+import { FaxViewerScreen } from '@/components/deferred/screens';
 
 export default function FaxRoute(): ReactNode {
   const { faxId } = useLocalSearchParams<{ faxId: string }>();

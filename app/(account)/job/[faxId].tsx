@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useLocalSearchParams } from 'expo-router';
 
-import { JobDetailScreen } from '@/components/job/job-detail-screen';
+import { JobDetailScreen } from '@/components/deferred/screens';
 
 export default function JobRoute(): ReactNode {
   const { faxId } = useLocalSearchParams<{ faxId: string }>();
