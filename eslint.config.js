@@ -31,6 +31,11 @@ const restrictedZones = Object.entries(ALLOWED_IMPORTS).flatMap(([target, allowe
   })),
 );
 
+const ZOD_4_IMPORT = {
+  name: 'zod',
+  message: "Import 'zod/v3': Metro bundles all of version 4 and its locales, 107 KB gzipped.",
+};
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 module.exports = defineConfig([
@@ -56,8 +61,12 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{app,components,constants,contexts,hooks,utils,dev/client}/**'],
+    rules: { 'no-restricted-imports': ['error', ZOD_4_IMPORT] },
+  },
+  {
     files: ['{domain,imaging,services}/**'],
-    rules: { 'no-restricted-imports': ['error', 'react'] },
+    rules: { 'no-restricted-imports': ['error', 'react', ZOD_4_IMPORT] },
   },
   {
     // Metro does not bundle this code, so `process.env` is an ordinary object in it.

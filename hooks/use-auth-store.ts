@@ -1,5 +1,5 @@
 import type { Auth } from 'firebase/auth';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { create } from 'zustand';
 
 import { deviceValues } from '@/services/storage/key-registry';

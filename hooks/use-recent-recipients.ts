@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { MINUTE_MS } from '@/domain/limits';
 import type { Session } from '@/services/session';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import type * as z from 'zod';
+import type * as z from 'zod/v3';
 
 import { useSession } from '@/contexts/session-context';
 import type { Session } from '@/services/session';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { installFakeApi } from '@/test/app/support/fake-api';
 import { createFakeServices } from '@/test/app/support/fake-services';

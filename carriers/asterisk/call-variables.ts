@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { e164Schema } from '@/domain/models/primitives';
+import { E164_PATTERN } from '@/domain/models/primitives';
 import type { OutgoingCall } from '@/functions/src/carrier/carrier';
 
 /** The width of the name field in spandsp's header line. */
@@ -13,8 +13,8 @@ export const callIdSchema = z.string().regex(/^\w{1,100}$/);
 
 const outgoingCallSchema = z.object({
   attemptId: callIdSchema,
-  toNumber: e164Schema,
-  fromNumber: e164Schema.nullable(),
+  toNumber: z.string().regex(E164_PATTERN),
+  fromNumber: z.string().regex(E164_PATTERN).nullable(),
   pageCount: z.int().positive(),
   documentUrl: z.string().regex(/^https?:\/\/[\w.~:/-]+$/),
   documentByteCount: z.int().positive(),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { Auth } from 'firebase/auth';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { createEventDetector } from '@/domain/fax-events';
 import type { Entry, EntryStatus } from '@/domain/models/entry';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { archiveFiltersSchema, entrySchema } from '../models/entry';
 import { faxSchema } from '../models/fax';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { MAX_COVER_TEXT_LENGTH, MAX_PAGE_COUNT, MAX_RECIPIENT_COUNT } from '../limits';
 import { sendOptionsSchema } from '../models/account';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { MAX_ANNOTATION_COUNT, MAX_RENDER_BATCH_SIZE } from '../limits';
 import { annotationSchema, pageSchema } from '../models/document';

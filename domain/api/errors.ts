@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 /** Every error code that the API returns, with its HTTP status. */
 export const HTTP_STATUS_BY_ERROR_CODE = {
@@ -55,7 +55,7 @@ export type ApiErrorDetails = z.infer<typeof errorDetailsSchema>;
 
 export const errorResponseSchema = z.object({
   error: z.object({
-    code: z.enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ServerErrorCode[]),
+    code: z.enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as [ServerErrorCode, ...ServerErrorCode[]]),
     message: z.string(),
     details: errorDetailsSchema,
   }),

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { ApiError } from '../api/errors';
 import type { ArchiveFilters, Entry } from '../models/entry';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { countSchema, e164Schema, epochMsSchema, idSchema } from './primitives';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { MAX_ANNOTATION_TEXT_LENGTH } from '../limits';
 import { countSchema, epochMsSchema, fractionSchema, idSchema } from './primitives';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { deliveryErrorSchema, deliveryStatusSchema } from './delivery';
 import { countSchema, epochMsSchema, idSchema } from './primitives';

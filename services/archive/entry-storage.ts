@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { compareEntries } from '@/domain/archive/paging';

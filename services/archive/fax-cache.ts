@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import type { Entry } from '@/domain/models/entry';
 import { type Fax, faxSchema } from '@/domain/models/fax';

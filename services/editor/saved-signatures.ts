@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { hasErrorCode } from '@/domain/api/errors';
 import { getSignatureImagePath } from '@/domain/api/file-paths';

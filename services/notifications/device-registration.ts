@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import type { PushChannel } from '../push-channel';
 import type { Session } from '../session';

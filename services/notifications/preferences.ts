@@ -1,5 +1,5 @@
 import type { DocumentReference } from 'firebase/firestore';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import type { AppServices } from '../app-services';
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 /** Written beside every value. Changing a stored shape needs a new version and a migration. */
 const FORMAT_VERSION = 1;

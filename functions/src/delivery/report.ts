@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import type { Account } from '@/domain/models/account';
 import type { Attempt, Delivery } from '@/domain/models/delivery';

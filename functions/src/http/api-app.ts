@@ -1,6 +1,6 @@
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 import { type CallName, HEALTH_PATH, SERVER_TIME_HEADER, apiCalls } from '@/domain/api/calls';
 import { ApiError } from '@/domain/api/errors';

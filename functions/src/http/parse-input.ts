@@ -1,4 +1,5 @@
-import * as z from 'zod';
+import { prettifyError } from 'zod';
+import type * as z from 'zod/v3';
 
 import { ApiError } from '@/domain/api/errors';
 
@@ -18,5 +19,5 @@ export function parseInput<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return replaceLoneSurrogates(result.data) as z.output<Schema>;
-  throw new ApiError('invalid_request', z.prettifyError(result.error).slice(0, MAX_MESSAGE_LENGTH));
+  throw new ApiError('invalid_request', prettifyError(result.error).slice(0, MAX_MESSAGE_LENGTH));
 }
