@@ -13,7 +13,6 @@ export const useChunkStore = create<{ chunk: DeferredChunk | null; error: ApiErr
 
 /** Concurrent calls share one download. A call after a failure downloads again. */
 export async function loadChunk(): Promise<void> {
-  useChunkStore.setState({ error: null });
   try {
     useChunkStore.setState({ chunk: await import('./chunk') });
   } catch (error) {

@@ -7,14 +7,19 @@ import { useLocale } from '@/contexts/locale-context';
 
 import { type DeferredChunk, loadChunk, useChunkStore } from './chunk-loader';
 
+function requestChunk(): void {
+  useChunkStore.setState({ error: null });
+  void loadChunk();
+}
+
 /** Has the frame of a screen, so that the way back works while the chunk is missing. */
 function PendingScreen(): ReactNode {
   const { t } = useLocale();
   const error = useChunkStore((state) => state.error);
-  useEffect(() => void loadChunk(), []);
+  useEffect(() => requestChunk(), []);
   return (
     <Screen variant="back" title={t('common.loading')}>
-      {error ? <ErrorState error={error} onRetry={() => void loadChunk()} /> : <LoadingState />}
+      {error ? <ErrorState error={error} onRetry={requestChunk} /> : <LoadingState />}
     </Screen>
   );
 }
