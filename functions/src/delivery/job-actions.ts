@@ -91,7 +91,10 @@ export async function cancelJob(
       if (isRepeat || selected.every(({ status }) => status === 'cancelled')) return job;
       throw new ApiError('job_already_started', 'No targeted delivery is waiting');
     }
-    const fax = { ...job.fax, lastChangeHash };
+    // A call in progress cannot be cancelled, but no retry may follow a cancel of the whole job.
+    const hasTargetInCall = selected.some(({ status }) => isInCallStatus(status));
+    const retryEnabled = job.fax.retryEnabled && !hasTargetInCall;
+    const fax = { ...job.fax, retryEnabled, lastChangeHash };
     return applyOwnerAction({ ...job, fax }, targets, { type: 'cancel' }, context.clock.now());
   });
   const selected = selectDeliveries(changedJob, deliveryId);

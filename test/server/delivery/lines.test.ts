@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@/domain/limits';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/limits';
 import { TEST_NUMBERS } from '@/test/carrier/fake-numbers';
 import { type Sender, createSender, getOkNumber } from '@/test/support/sender';
 import { type TestServer, startTestServer } from '@/test/support/test-server';
@@ -69,6 +69,15 @@ test('cancelJob stops the waiting recipients and counts those in a call', async 
   expect((await sender.call('cancelJob', { faxId })).inCallCount).toBe(2);
   await server.runUntilIdle();
   expect(server.carrier.calls).toHaveLength(2);
+});
+
+test('a call that outlasts cancelJob is not retried when it fails', async () => {
+  const recipients = [TEST_NUMBERS.busy.number, TEST_NUMBERS.noAnswer.number];
+  const faxId = await sender.submitFax({ recipients, options: { retryEnabled: true } });
+  await server.advanceTime(5 * SECOND_MS);
+  expect((await sender.call('cancelJob', { faxId })).inCallCount).toBe(1);
+  await server.runUntilIdle();
+  expect(server.carrier.calls.map(({ toNumber }) => toNumber).sort()).toEqual(recipients);
 });
 
 test('the sweep releases the lines of an account that was deleted during its calls', async () => {
