@@ -6,27 +6,30 @@ import {
   scaleZoom,
 } from '@/components/pages/zoom-geometry';
 import { SPACE } from '@/constants/layout';
-import type { EditItem } from '@/domain/draft/draft';
 import {
+  type Box,
   type Point,
   type Rect,
   type Size,
   convertFromFraction,
   convertToFraction,
 } from '@/domain/editor/geometry';
-import { FAX_PAGE_ASPECT_RATIO } from '@/domain/fax-page';
+import { getPageSizeMm } from '@/domain/editor/items';
+import type { Rotation } from '@/domain/models/primitives';
 
 /** Successive new items are offset by this fraction of the page, so that none hides another. */
 const CASCADE_STEP = 0.06;
 const CASCADE_LENGTH = 5;
 
-export function createZoomLayout(viewport: Size): ZoomLayout {
+export function createZoomLayout(viewport: Size, viewRotation: Rotation): ZoomLayout {
+  const pageSizeMm = getPageSizeMm(viewRotation);
+  const aspectRatio = pageSizeMm.width / pageSizeMm.height;
   // Not rounded, because zooming would magnify the error in the aspect ratio.
   const width = Math.max(
     1,
-    Math.min(viewport.width - SPACE.xl, (viewport.height - SPACE.xl) * FAX_PAGE_ASPECT_RATIO),
+    Math.min(viewport.width - SPACE.xl, (viewport.height - SPACE.xl) * aspectRatio),
   );
-  return { viewport, page: { width, height: width / FAX_PAGE_ASPECT_RATIO } };
+  return { viewport, page: { width, height: width / aspectRatio } };
 }
 
 /** Returns the page's frame in the viewport. */
@@ -48,20 +51,20 @@ export function getInsertionPoint(zoom: Zoom, layout: ZoomLayout, itemCount: num
   return { x, y: y + ((itemCount % CASCADE_LENGTH) * CASCADE_STEP) / zoom.scale };
 }
 
-function centerItem(zoom: Zoom, layout: ZoomLayout, { x, y, w, h }: EditItem): Zoom {
+function centerItem(zoom: Zoom, layout: ZoomLayout, { x, y, w, h }: Box): Zoom {
   const center = convertFromFraction({ x: x + w / 2, y: y + h / 2 }, getPageRect(zoom, layout));
   const { width, height } = layout.viewport;
   return panZoom(zoom, { x: width / 2 - center.x, y: height / 2 - center.y }, layout);
 }
 
 /** Zooms towards `item`, or about the viewport's centre when there is none. */
-export function zoomToItem(zoom: Zoom, layout: ZoomLayout, factor: number, item?: EditItem): Zoom {
+export function zoomToItem(zoom: Zoom, layout: ZoomLayout, factor: number, item?: Box): Zoom {
   const scaledZoom = scaleZoom(zoom, factor, FITTED_ZOOM, layout);
   return item ? centerItem(scaledZoom, layout, item) : scaledZoom;
 }
 
 /** Centres `item` unless a part of it is already visible. */
-export function revealItem(zoom: Zoom, layout: ZoomLayout, item: EditItem): Zoom {
+export function revealItem(zoom: Zoom, layout: ZoomLayout, item: Box): Zoom {
   const pageRect = getPageRect(zoom, layout);
   const start = convertFromFraction(item, pageRect);
   const end = convertFromFraction({ x: item.x + item.w, y: item.y + item.h }, pageRect);

@@ -15,6 +15,8 @@ import { useLocale } from '@/contexts/locale-context';
 import type { EditItem } from '@/domain/draft/draft';
 import type { EditorAction, EditorState } from '@/domain/editor/editor-state';
 import type { Point } from '@/domain/editor/geometry';
+import { getItemBox } from '@/domain/editor/items';
+import type { Rotation } from '@/domain/models/primitives';
 import type { BasePageImage } from '@/hooks/use-draft-images';
 import { useWheel } from '@/hooks/use-wheel';
 
@@ -26,6 +28,7 @@ import { PageSurface } from './page-surface';
 interface EditorCanvasProps {
   image: BasePageImage;
   layout: ZoomLayout;
+  viewRotation: Rotation;
   state: EditorState;
   dispatch: Dispatch<EditorAction>;
   zoom: Zoom;
@@ -37,6 +40,7 @@ interface EditorCanvasProps {
 export function EditorCanvas({
   image,
   layout,
+  viewRotation,
   state,
   dispatch,
   zoom,
@@ -79,7 +83,12 @@ export function EditorCanvas({
       <View ref={canvasRef} style={styles.canvas}>
         <GestureDetector gesture={pageGesture}>
           <View style={StyleSheet.absoluteFill}>
-            <PageSurface image={image} label={t('editor.page')} rect={pageRect}>
+            <PageSurface
+              image={image}
+              label={t('editor.page')}
+              rect={pageRect}
+              rotation={viewRotation}
+            >
               <ItemLayer
                 items={state.items}
                 onMeasureText={(measurement) => dispatch({ type: 'measureText', ...measurement })}
@@ -92,10 +101,13 @@ export function EditorCanvas({
             key={item.id}
             item={item}
             pageRect={pageRect}
+            viewRotation={viewRotation}
             isSelected={item.id === state.selectedId}
             dispatch={dispatch}
             onEditText={onEditText}
-            onReveal={() => setZoom((current) => revealItem(current, layout, item))}
+            onReveal={() =>
+              setZoom((current) => revealItem(current, layout, getItemBox(item, viewRotation)))
+            }
           />
         ))}
       </View>

@@ -11,8 +11,9 @@ import { SPACE } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/color-scheme-context';
 import { useLocale } from '@/contexts/locale-context';
 import type { EditItem } from '@/domain/draft/draft';
+import { addRotations } from '@/domain/draft/page-changes';
 import type { EditorAction, EditorState } from '@/domain/editor/editor-state';
-import { TICK_TEXT, createSignatureItem, createTextItem } from '@/domain/editor/items';
+import { TICK_TEXT, createSignatureItem, createTextItem, getItemBox } from '@/domain/editor/items';
 import { MAX_ANNOTATION_COUNT } from '@/domain/limits';
 import type { BasePageImage } from '@/hooks/use-draft-images';
 import { useLayoutSize } from '@/hooks/use-layout-size';
@@ -44,8 +45,10 @@ export function EditorWorkspace({ state, dispatch, image }: EditorWorkspaceProps
   const [canvasSize, handleCanvasLayout] = useLayoutSize();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [zoom, setZoom] = useState(FITTED_ZOOM);
-  const layout = createZoomLayout(canvasSize ?? windowSize);
-  const insertionPoint = getInsertionPoint(zoom, layout, state.items.length);
+  // A landscape page is sent sideways. Turning only the view lets it be filled in at full size.
+  const [viewRotation, setViewRotation] = useState(state.items.at(-1)?.viewRotation ?? 0);
+  const layout = createZoomLayout(canvasSize ?? windowSize, viewRotation);
+  const insertionPoint = { ...getInsertionPoint(zoom, layout, state.items.length), viewRotation };
   const selectedItem = state.items.find(({ id }) => id === state.selectedId);
   const isLandscape = windowSize.width > windowSize.height;
   const openTextSheet = (item: EditItem): void => setSheet({ kind: 'text', item });
@@ -82,12 +85,24 @@ export function EditorWorkspace({ state, dispatch, image }: EditorWorkspaceProps
     else dispatch({ type: 'remove', id: item.id });
   }
 
+  function zoomView(factor: number): void {
+    setZoom(
+      zoomToItem(zoom, layout, factor, selectedItem && getItemBox(selectedItem, viewRotation)),
+    );
+  }
+
+  function rotateView(): void {
+    setViewRotation(addRotations(viewRotation, 90));
+    setZoom(FITTED_ZOOM);
+  }
+
   const viewBar = (
     <ViewBar
       state={state}
       dispatch={dispatch}
       scale={zoom.scale}
-      onZoom={(factor) => setZoom(zoomToItem(zoom, layout, factor, selectedItem))}
+      onZoom={zoomView}
+      onRotate={rotateView}
     />
   );
   return (
@@ -98,6 +113,7 @@ export function EditorWorkspace({ state, dispatch, image }: EditorWorkspaceProps
           <EditorCanvas
             image={image}
             layout={layout}
+            viewRotation={viewRotation}
             state={state}
             dispatch={dispatch}
             zoom={zoom}

@@ -12,8 +12,10 @@ import {
   type Rect,
   convertFromFraction,
   convertToFraction,
+  rotateBox,
 } from '@/domain/editor/geometry';
-import { PAGE_WIDTH_MM, getItemSize } from '@/domain/editor/items';
+import { getItemSize, getPageSizeMm, getQuarterTurns } from '@/domain/editor/items';
+import type { Rotation } from '@/domain/models/primitives';
 
 const KEY_STEP_MM = 0.5;
 const OUTLINE_GAP = 3;
@@ -26,6 +28,7 @@ const UNSELECTED_TARGET_SIZE = 24;
 interface ItemFrameProps {
   item: EditItem;
   pageRect: Rect;
+  viewRotation: Rotation;
   isSelected: boolean;
   dispatch: Dispatch<EditorAction>;
   onEditText(item: EditItem): void;
@@ -37,6 +40,7 @@ interface ItemFrameProps {
 export function ItemFrame({
   item,
   pageRect,
+  viewRotation,
   isSelected,
   dispatch,
   onEditText,
@@ -44,9 +48,11 @@ export function ItemFrame({
 }: ItemFrameProps): ReactNode {
   const { t } = useLocale();
   const { id } = item;
-  const origin = convertFromFraction(item, pageRect);
-  const width = item.w * pageRect.width;
-  const height = item.h * pageRect.height;
+  const quarterTurns = getQuarterTurns(item, viewRotation);
+  const box = rotateBox(item, quarterTurns);
+  const origin = convertFromFraction(box, pageRect);
+  const width = box.w * pageRect.width;
+  const height = box.h * pageRect.height;
   const corner = { x: origin.x + width, y: origin.y + height };
   const outlineSize = { width: width + 2 * OUTLINE_GAP, height: height + 2 * OUTLINE_GAP };
   const minTargetSize = isSelected ? MIN_TARGET_SIZE : UNSELECTED_TARGET_SIZE;
@@ -64,6 +70,11 @@ export function ItemFrame({
   function selectItem(): void {
     dispatch({ type: 'select', id });
     onReveal();
+  }
+
+  function moveOrigin(point: Point): void {
+    const position = rotateBox({ ...box, ...convertToFraction(point, pageRect) }, -quarterTurns);
+    dispatch({ type: 'move', id, position });
   }
 
   /** Projects the pointer onto the item's diagonal, since the aspect ratio is fixed. */
@@ -105,12 +116,10 @@ export function ItemFrame({
         {...dragProps}
         label={item.text ? t('editor.textItem', { text: item.text }) : t('editor.signatureItem')}
         position={origin}
-        keyStep={(KEY_STEP_MM / PAGE_WIDTH_MM) * pageRect.width}
+        keyStep={(KEY_STEP_MM / getPageSizeMm(viewRotation).width) * pageRect.width}
         extraActions={actions}
         onFocus={selectItem}
-        onMove={(point) =>
-          dispatch({ type: 'move', id, position: convertToFraction(point, pageRect) })
-        }
+        onMove={moveOrigin}
         onStep={onReveal}
         style={[
           styles.target,
@@ -125,7 +134,8 @@ export function ItemFrame({
       >
         <View style={[styles.outline, isSelected && styles.selectedOutline, outlineSize]} />
       </DragHandle>
-      {isSelected && (
+      {/* A turned item does not grow towards this corner, so only the stepper resizes it. */}
+      {isSelected && quarterTurns === 0 && (
         <DragHandle
           {...dragProps}
           position={corner}

@@ -5,11 +5,12 @@ import { SignatureImage } from '@/components/signatures/signature-image';
 import { FAX_INK_COLOR } from '@/constants/colors';
 import { FONT_FAMILY_BY_LANGUAGE, MIN_PERSIAN_LINE_HEIGHT_RATIO } from '@/constants/typography';
 import type { EditItem } from '@/domain/draft/draft';
-import type { Size } from '@/domain/editor/geometry';
+import { type Size, rotateSize } from '@/domain/editor/geometry';
 import {
   MAX_ITEM_EXTENT,
   PAGE_WIDTH_PT,
   getItemSize,
+  getQuarterTurns,
   getTextDirection,
 } from '@/domain/editor/items';
 import { FAX_PAGE_ASPECT_RATIO, FAX_PAGE_WIDTH } from '@/domain/fax-page';
@@ -66,45 +67,68 @@ interface ItemLayerProps {
   onMeasureText?(measurement: Pick<EditItem, 'id' | 'w' | 'h'>): void;
 }
 
+interface TurnedItemProps extends Pick<ItemLayerProps, 'onMeasureText'> {
+  item: EditItem;
+}
+
+/** Lays the item out upright on its own turned copy of the page, and turns that copy back. */
+function TurnedItem({ item, onMeasureText }: TurnedItemProps): ReactNode {
+  const layerSize = useLayerSize();
+  const quarterTurns = getQuarterTurns(item, 0);
+  const { width, height } = rotateSize(layerSize, quarterTurns);
+  const turnedPage = {
+    left: (layerSize.width - width) / 2,
+    top: (layerSize.height - height) / 2,
+    width,
+    height,
+    transform: [{ rotate: `${quarterTurns * 90}deg` }],
+  };
+  return (
+    <View style={[styles.turnedPage, turnedPage]}>
+      <View
+        style={[
+          styles.item,
+          { left: item.x * width, top: item.y * height, width: MAX_ITEM_EXTENT * width },
+        ]}
+      >
+        {item.drawing ? (
+          <SignatureImage
+            drawing={item.drawing}
+            width={item.w * width}
+            height={item.h * height}
+            minStrokeWidth={(MIN_STROKE_FAX_PIXELS / FAX_PAGE_WIDTH) * layerSize.width}
+          />
+        ) : (
+          <ItemText
+            text={item.text ?? ''}
+            fontSize={(getItemSize(item) / PAGE_WIDTH_PT) * layerSize.width}
+            onLayout={({ nativeEvent: { layout } }) =>
+              onMeasureText?.({ id: item.id, w: layout.width / width, h: layout.height / height })
+            }
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
 /**
  * Draws the items at fax size inside a left-to-right parent. The editor scales this layer to the
  * screen and Save captures it, so both have the same line breaks and positions.
  */
 export function ItemLayer({ items, onMeasureText }: ItemLayerProps): ReactNode {
-  const { width, height } = useLayerSize();
+  const layerSize = useLayerSize();
   return (
-    <View aria-hidden style={{ width, height }}>
+    <View aria-hidden style={layerSize}>
       {items.map((item) => (
-        <View
-          key={item.id}
-          style={[
-            styles.item,
-            { left: item.x * width, top: item.y * height, width: MAX_ITEM_EXTENT * width },
-          ]}
-        >
-          {item.drawing ? (
-            <SignatureImage
-              drawing={item.drawing}
-              width={item.w * width}
-              height={item.h * height}
-              minStrokeWidth={(MIN_STROKE_FAX_PIXELS / FAX_PAGE_WIDTH) * width}
-            />
-          ) : (
-            <ItemText
-              text={item.text ?? ''}
-              fontSize={(getItemSize(item) / PAGE_WIDTH_PT) * width}
-              onLayout={({ nativeEvent: { layout } }) =>
-                onMeasureText?.({ id: item.id, w: layout.width / width, h: layout.height / height })
-              }
-            />
-          )}
-        </View>
+        <TurnedItem key={item.id} item={item} onMeasureText={onMeasureText} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  turnedPage: { position: 'absolute' },
   // Every item has the same width to wrap in, so moving a text never changes its line breaks.
   item: { position: 'absolute', alignItems: 'flex-start' },
 });

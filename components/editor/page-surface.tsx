@@ -5,8 +5,9 @@ import { Image } from 'expo-image';
 
 import { FAX_PAPER_COLOR } from '@/constants/colors';
 import { createThemedStyles } from '@/contexts/color-scheme-context';
-import type { Rect } from '@/domain/editor/geometry';
+import { type Rect, rotateSize } from '@/domain/editor/geometry';
 import { PAGE_WIDTH_MM } from '@/domain/editor/items';
+import type { Rotation } from '@/domain/models/primitives';
 import type { BasePageImage } from '@/hooks/use-draft-images';
 
 import { useLayerSize } from './item-layer';
@@ -18,17 +19,25 @@ interface PageSurfaceProps extends PropsWithChildren {
   image: BasePageImage;
   label: string;
   rect: Rect;
+  rotation: Rotation;
 }
 
-/** Lays out the page and `children` at fax size, and scales them to `rect`. */
-export function PageSurface({ image, label, rect, children }: PageSurfaceProps): ReactNode {
+/** Lays out the page and `children` at fax size, then turns them and scales them to `rect`. */
+export function PageSurface({
+  image,
+  label,
+  rect,
+  rotation,
+  children,
+}: PageSurfaceProps): ReactNode {
   const styles = useStyles();
   const layerSize = useLayerSize();
   const inset = image.isLocalPreview ? A4_INSET * layerSize.width : 0;
   const transform = [
-    { translateX: rect.left },
-    { translateY: rect.top },
-    { scale: rect.width / layerSize.width },
+    { translateX: rect.left + (rect.width - layerSize.width) / 2 },
+    { translateY: rect.top + (rect.height - layerSize.height) / 2 },
+    { rotate: `${rotation}deg` },
+    { scale: rect.width / rotateSize(layerSize, rotation / 90).width },
   ];
   return (
     <View style={[styles.paper, layerSize, { transform }]}>
@@ -50,7 +59,6 @@ const useStyles = createThemedStyles((colors) =>
     paper: {
       position: 'absolute',
       overflow: 'hidden',
-      transformOrigin: 'top left',
       backgroundColor: FAX_PAPER_COLOR,
       boxShadow: `0 4px 20px ${colors.shadow}`,
       pointerEvents: 'none',

@@ -14,10 +14,11 @@ interface ViewBarProps {
   dispatch: Dispatch<EditorAction>;
   scale: number;
   onZoom(factor: number): void;
+  onRotate(): void;
 }
 
-/** Undo, redo and zoom. */
-export function ViewBar({ state, dispatch, scale, onZoom }: ViewBarProps): ReactNode {
+/** Undo, redo, and the view's rotation and zoom. */
+export function ViewBar({ state, dispatch, scale, onZoom, onRotate }: ViewBarProps): ReactNode {
   const { t } = useLocale();
   return (
     <View style={styles.bar}>
@@ -34,6 +35,7 @@ export function ViewBar({ state, dispatch, scale, onZoom }: ViewBarProps): React
         onPress={() => dispatch({ type: 'redo' })}
       />
       <View style={styles.spacer} />
+      <IconButton icon="rotate-right" label={t('editor.rotateView')} onPress={onRotate} />
       <IconButton
         icon="zoom-out"
         label={t('editor.zoomOut')}

@@ -38,7 +38,11 @@ const draftSourceSchema = z.discriminatedUnion('kind', [
 ]);
 export type DraftSource = z.infer<typeof draftSourceSchema>;
 
-const editItemSchema = annotationSchema.extend({ drawing: signatureDrawingSchema.optional() });
+const editItemSchema = annotationSchema.extend({
+  drawing: signatureDrawingSchema.optional(),
+  /** The turn of the page at which the item is upright. Its box is measured on that turned page. */
+  viewRotation: rotationSchema.optional(),
+});
 export type EditItem = z.infer<typeof editItemSchema>;
 
 export const pageEditSchema = z.object({

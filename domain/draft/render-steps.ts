@@ -1,4 +1,5 @@
 import type { CallRequest, CallResponse } from '../api/calls';
+import { getItemBox } from '../editor/items';
 import { MAX_RENDER_BATCH_SIZE } from '../limits';
 import { annotationSchema } from '../models/document';
 import type { PageSource } from '../models/page-source';
@@ -79,7 +80,9 @@ function planPageStep(draft: Draft, page: DraftPage, openKeys: Set<string>): Ren
     return { sourceId, keys: [getFinalKey(page)], file: null, call: 'renderPages', request };
   }
   // Parsing drops each signature's drawing, which the server does not need.
-  const annotations = edit.items.map((item) => annotationSchema.parse(item));
+  const annotations = edit.items.map((item) =>
+    annotationSchema.parse({ ...item, ...getItemBox(item, 0) }),
+  );
   const request = { pageId: basePage.id, overlayUploadId: edit.overlay.id, annotations };
   return { sourceId, keys: [annotatedKey], file: edit.overlay, call: 'annotatePage', request };
 }

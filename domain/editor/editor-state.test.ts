@@ -8,6 +8,8 @@ import {
   applyTextMeasurement,
   createSignatureItem,
   createTextItem,
+  getItemBox,
+  getItemSize,
   getTextDirection,
   isItemOverflowing,
 } from './items';
@@ -113,6 +115,25 @@ test('a text that is taller than the page overflows', () => {
   expect(
     isItemOverflowing(applyTextMeasurement(createMeasuredText('Paid'), { w: 0.4, h: 1.2 })),
   ).toBe(true);
+});
+
+describe('a signature that is added while the view is turned clockwise', () => {
+  const uprightItem = createSignatureItem('upright', CENTER, DRAWING);
+  const turnedItem = createSignatureItem('turned', { x: 0.8, y: 0.9, viewRotation: 90 }, DRAWING);
+
+  test('has the usual size', () => {
+    expect(getItemSize(turnedItem)).toBeCloseTo(getItemSize(uprightItem));
+  });
+
+  test('lies sideways on the page', () => {
+    const { w, h } = getItemBox(turnedItem, 0);
+    expect((w / h) * FAX_PAGE_ASPECT_RATIO).toBeCloseTo(DRAWING.height / DRAWING.width);
+  });
+
+  test('moves from the bottom right of the view to the top right of the page', () => {
+    const { x, y, w, h } = getItemBox(turnedItem, 0);
+    expect([x + w / 2, y + h / 2]).toEqual([expect.closeTo(0.9), expect.closeTo(0.2)]);
+  });
 });
 
 test.each([

@@ -13,6 +13,12 @@ export interface Rect extends Size {
   top: number;
 }
 
+/** The top-left corner and the size, in fractions of the page. */
+export interface Box extends Point {
+  w: number;
+  h: number;
+}
+
 /** Returns `min` when the range is empty. */
 export function clamp(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(value, max));
@@ -36,4 +42,16 @@ export function rotateFraction({ x, y }: Point, quarterTurns: number): Point {
     { x: y, y: 1 - x },
   ];
   return rotations[(quarterTurns + 4) % 4];
+}
+
+export function rotateSize({ width, height }: Size, quarterTurns: number): Size {
+  return quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
+}
+
+/** Returns where a box lies after the page turns clockwise. */
+export function rotateBox({ x, y, w, h }: Box, quarterTurns: number): Box {
+  const start = rotateFraction({ x, y }, quarterTurns);
+  const end = rotateFraction({ x: x + w, y: y + h }, quarterTurns);
+  const { width, height } = rotateSize({ width: w, height: h }, quarterTurns);
+  return { x: Math.min(start.x, end.x), y: Math.min(start.y, end.y), w: width, h: height };
 }

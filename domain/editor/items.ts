@@ -1,9 +1,10 @@
 import type { EditItem } from '../draft/draft';
 import { FAX_DPI_X, FAX_PAGE_ASPECT_RATIO, FAX_PAGE_WIDTH } from '../fax-page';
+import type { Rotation } from '../models/primitives';
 import type { SignatureDrawing } from '../models/signature';
-import { type Point, clamp } from './geometry';
+import { type Box, type Point, type Size, clamp, rotateBox, rotateSize } from './geometry';
 
-// An item's `x`, `y`, `w` and `h` are fractions of the page's width and height.
+// An item's `x`, `y`, `w` and `h` are fractions of the page, turned by its `viewRotation`.
 
 export const PAGE_WIDTH_MM = (FAX_PAGE_WIDTH / FAX_DPI_X) * 25.4;
 export const PAGE_WIDTH_PT = (FAX_PAGE_WIDTH / FAX_DPI_X) * 72;
@@ -17,6 +18,25 @@ const FONT_SIZES = [6, 7, 8, 9, 10, 11, 12, 14, 16, 18, 20, 24, 28, 36, 48, 72];
 const SIGNATURE_WIDTHS_MM = [10, 15, 20, 25, 30, 35, 40, 45, 50, 60, 70, 80, 100, 120, 150];
 /** A new signature fits inside this box, in millimetres. */
 const DEFAULT_SIGNATURE_BOX = { width: 50, height: 25 };
+
+const PAGE_SIZE_MM = { width: PAGE_WIDTH_MM, height: PAGE_WIDTH_MM / FAX_PAGE_ASPECT_RATIO };
+
+/** The centre of a new item, on the page as the editor shows it. */
+export type InsertionPoint = Pick<EditItem, 'x' | 'y' | 'viewRotation'>;
+
+export function getPageSizeMm(viewRotation: Rotation = 0): Size {
+  return rotateSize(PAGE_SIZE_MM, viewRotation / 90);
+}
+
+/** Returns how far `item` appears turned clockwise when the page is turned by `viewRotation`. */
+export function getQuarterTurns(item: EditItem, viewRotation: Rotation): number {
+  return (viewRotation - (item.viewRotation ?? 0)) / 90;
+}
+
+/** Returns the box that `item` covers on the page turned by `viewRotation`. */
+export function getItemBox(item: EditItem, viewRotation: Rotation): Box {
+  return rotateBox(item, getQuarterTurns(item, viewRotation));
+}
 
 /** The first letter decides, as in the Unicode bidirectional algorithm. */
 export function getTextDirection(text: string): 'ltr' | 'rtl' {
@@ -34,7 +54,7 @@ export function moveItem(item: EditItem, { x, y }: Point): EditItem {
 
 /** A text's font size in points, or a signature's width in millimetres. */
 export function getItemSize(item: EditItem): number {
-  return item.fontSize ?? item.w * PAGE_WIDTH_MM;
+  return item.fontSize ?? item.w * getPageSizeMm(item.viewRotation).width;
 }
 
 export function listItemSizes(item: EditItem): number[] {
@@ -74,7 +94,7 @@ export function isItemOverflowing({ y, h }: EditItem): boolean {
 /** The item has no extent until `applyTextMeasurement`. */
 export function createTextItem(
   id: string,
-  center: Point,
+  center: InsertionPoint,
   text: string,
   fontSize = DEFAULT_FONT_SIZE,
 ): EditItem {
@@ -84,14 +104,16 @@ export function createTextItem(
 /** The item holds its own drawing, so deleting the saved signature does not affect it. */
 export function createSignatureItem(
   id: string,
-  center: Point,
+  center: InsertionPoint,
   drawing: SignatureDrawing,
   signatureId?: string,
 ): EditItem {
   const aspectRatio = drawing.width / drawing.height;
   const { width, height } = DEFAULT_SIGNATURE_BOX;
-  const w = Math.min(width, height * aspectRatio) / PAGE_WIDTH_MM;
-  const h = (w / aspectRatio) * FAX_PAGE_ASPECT_RATIO;
+  const widthMm = Math.min(width, height * aspectRatio);
+  const pageSizeMm = getPageSizeMm(center.viewRotation);
+  const w = widthMm / pageSizeMm.width;
+  const h = widthMm / aspectRatio / pageSizeMm.height;
   const position = { x: center.x - w / 2, y: center.y - h / 2 };
-  return moveItem({ id, kind: 'signature', ...position, w, h, drawing, signatureId }, position);
+  return moveItem({ id, kind: 'signature', ...center, w, h, drawing, signatureId }, position);
 }

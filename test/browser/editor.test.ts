@@ -21,6 +21,7 @@ test.beforeAll(writeFakeCameraVideo);
 
 // In millimetres. Both items lie under the scan's print, each in a band of its own.
 const SIGNATURE_CENTER = { x: 150, y: 245 };
+const SIGNATURE_LENGTH_MM = 50;
 const TEXT_CENTER = { x: 70, y: 185 };
 const PRINT_END_Y = 160;
 const BAND_BOUNDARY_Y = 215;
@@ -31,7 +32,8 @@ function getButton(page: Page, name: string | RegExp) {
 }
 
 function getPageImage(page: Page) {
-  return page.getByAltText('The page that you are filling in');
+  // Two images exist while the server's page replaces the local preview.
+  return page.getByAltText('The page that you are filling in').last();
 }
 
 /** Returns the server's page before any edit. */
@@ -152,6 +154,29 @@ for (const { width, deviceScaleFactor } of [
     });
   });
 }
+
+test('a signature made in the turned view arrives sideways, where it was placed', async ({
+  page,
+  user,
+}) => {
+  await openEditorOnScan(page);
+  await getButton(page, 'Rotate the view').click();
+  await drawSignature(page);
+  await getButton(page, 'Rotate the view').click({ clickCount: 3 });
+  await dragItem(page, getButton(page, 'Signature on the page'), SIGNATURE_CENTER);
+
+  await getButton(page, 'Save').click();
+  await expect(getPageImage(page)).toBeHidden();
+  await getButton(page, 'Back').click();
+  await sendDraft(page);
+
+  const { attemptId } = await waitForCall(user);
+  const sentPage = await decodeGreyImage(await readCallPage(attemptId, 0));
+  const { top, bottom } = findInkBounds(sentPage, PRINT_END_Y);
+  expect(Math.abs(bottom - top - SIGNATURE_LENGTH_MM)).toBeLessThan(2 * MAX_ERROR_MM);
+  expect(Math.abs((top + bottom) / 2 - SIGNATURE_CENTER.y)).toBeLessThan(MAX_ERROR_MM);
+  await waitForDelivery(user);
+});
 
 test('the keyboard moves an item and undoes the move', async ({ page, user: _user }) => {
   await openEditorOnScan(page);

@@ -2,6 +2,7 @@ export const editor = {
   title: 'Fill & sign',
   page: 'The page that you are filling in',
   redo: 'Redo',
+  rotateView: 'Rotate the view',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   tools: { text: 'Text', date: 'Date', tick: 'Tick', signature: 'Signature' },

@@ -4,6 +4,7 @@ export const editor: typeof english = {
   title: 'تکمیل و امضا',
   page: 'صفحه‌ای که تکمیل می‌کنید',
   redo: 'انجام دوباره',
+  rotateView: 'چرخاندن نما',
   zoomIn: 'بزرگ‌نمایی',
   zoomOut: 'کوچک‌نمایی',
   tools: { text: 'متن', date: 'تاریخ', tick: 'تیک', signature: 'امضا' },
