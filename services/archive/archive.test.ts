@@ -164,6 +164,16 @@ describe('offline', () => {
     expect(listIds()).toEqual(server.listEntries().map((entry) => entry.id));
   });
 
+  test('a scheduled job that was edited on another device opens as edited', async () => {
+    server = new FakeArchiveServer([createSentEntry('job', { status: 'scheduled', pageCount: 3 })]);
+    await launchArchive();
+    server.updateEntry('job', { pageCount: 4 });
+    server.deliverChanges();
+    await flushTasks();
+    await setOnline(false);
+    expect((await archive.loadFax('job')).document?.pages).toHaveLength(4);
+  });
+
   test('the newest 30 faxes open without having been opened', async () => {
     await launchArchive();
     await loadPages(1);
