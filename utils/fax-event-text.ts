@@ -25,5 +25,10 @@ export function getFaxEventText(
   entry: Entry,
   firstNumberLabel: string,
 ): { title: string; body: string } {
-  return { title: t(`notifications.${event}`), body: getEventBody(t, entry, firstNumberLabel) };
+  const isPartlyFailed =
+    event === 'failed' && entry.direction === 'sent' && entry.deliveredCount > 0;
+  return {
+    title: t(`notifications.${isPartlyFailed ? 'partlyFailed' : event}`),
+    body: getEventBody(t, entry, firstNumberLabel),
+  };
 }

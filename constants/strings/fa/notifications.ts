@@ -4,6 +4,7 @@ export const notifications: typeof english = {
   received: 'فکس تازه دارید',
   delivered: 'فکس شما رسید',
   failed: 'فکس شما ارسال نشد',
+  partlyFailed: 'فکس شما به همه نرسید',
   unseenFailures_one: '{{count, number}} فکس ارسال نشد',
   unseenFailures_other: '{{count, number}} فکس ارسال نشد',
   unseenFailuresDetail: 'برای دیدن علت، باز کنید.',
