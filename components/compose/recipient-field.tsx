@@ -49,7 +49,8 @@ export function RecipientField(): ReactNode {
     numberProblems.length > 0 ? 'errors.invalid_recipient' : 'compose.recipients.reasons.too_many';
 
   function commitText(): void {
-    setSettledText(recipientText);
+    // Committing rewrites the text that stays in the field, and its error must show at once.
+    setSettledText(commitRecipientText(draft, defaultCountry).recipientText);
     changeDraft((current) => commitRecipientText(current, defaultCountry));
   }
 

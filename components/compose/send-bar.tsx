@@ -9,8 +9,9 @@ import { Text } from '@/components/ui/text';
 import { useDraftActions, useDraftState } from '@/contexts/draft-context';
 import { useLocale } from '@/contexts/locale-context';
 import { hasErrorCode, isTransientError } from '@/domain/api/errors';
-import type { Draft } from '@/domain/draft/draft';
+import { type Draft, countPages } from '@/domain/draft/draft';
 import { estimateLineSeconds, findReadyPages, findSendBlocker } from '@/domain/draft/draft-job';
+import { listPendingKeys } from '@/domain/draft/render-steps';
 import { SECOND_MS } from '@/domain/limits';
 import type { Page } from '@/domain/models/document';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -59,6 +60,10 @@ export function SendBar(): ReactNode {
   const isOnline = useIsOnline();
   const blocker = findSendBlocker(state, useServerTime(SCHEDULE_CHECK_INTERVAL_MS));
   const pages = findReadyPages(state) ?? [];
+  const pageCount = countPages(state.draft);
+  const readyPageCount = pageCount - listPendingKeys(state).length;
+  const isSendUnconfirmed =
+    !state.draft.editedJob && hasErrorCode(state.sendError, 'offline', 'timeout');
   const refusalCount = state.draft.refusals.length;
   const blockerMessage = isOnline
     ? blocker && t(`compose.send.blockers.${blocker}`)
@@ -67,23 +72,31 @@ export function SendBar(): ReactNode {
   return (
     <>
       {isOnline && state.sendError !== null && <SendError error={state.sendError} />}
-      <View aria-live="polite">
-        {pages.length > 0 && (
+      <View>
+        {/* Outside the live region, which would announce every page. */}
+        {readyPageCount > 0 && readyPageCount < pageCount && (
           <Text variant="detail" color="secondInk" isCentered>
-            {formatSummary(t, pages)}
+            {t('compose.send.readyCount', { number: readyPageCount, total: pageCount })}
           </Text>
         )}
-        {/* The refusal itself may be scrolled out of view. */}
-        {refusalCount > 0 && (
-          <Text variant="detailStrong" color="bad" isCentered>
-            {t('compose.send.refused', { count: refusalCount })}
-          </Text>
-        )}
-        {!!blockerMessage && (
-          <Text variant="detailStrong" color={isOnline ? 'secondInk' : 'bad'} isCentered>
-            {blockerMessage}
-          </Text>
-        )}
+        <View aria-live="polite">
+          {pages.length > 0 && (
+            <Text variant="detail" color="secondInk" isCentered>
+              {isSendUnconfirmed ? t('compose.send.unconfirmed') : formatSummary(t, pages)}
+            </Text>
+          )}
+          {/* The refusal itself may be scrolled out of view. */}
+          {refusalCount > 0 && (
+            <Text variant="detailStrong" color="bad" isCentered>
+              {t('compose.send.refused', { count: refusalCount })}
+            </Text>
+          )}
+          {!!blockerMessage && (
+            <Text variant="detailStrong" color={isOnline ? 'secondInk' : 'bad'} isCentered>
+              {blockerMessage}
+            </Text>
+          )}
+        </View>
       </View>
       <Button
         size="large"

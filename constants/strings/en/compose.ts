@@ -155,6 +155,8 @@ export const compose = {
     lineSeconds: 'about {{seconds, number}} seconds on the line',
     lineMinutes_one: 'about a minute on the line',
     lineMinutes_other: 'about {{count, number}} minutes on the line',
+    readyCount: '{{number, number}} of {{total, number}} pages ready',
+    unconfirmed: 'We may already have this fax. Trying again here won’t send it twice.',
     refused_one: '1 file was left out',
     refused_other: '{{count, number}} files were left out',
     queued: 'Your fax is on its way',

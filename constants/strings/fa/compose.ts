@@ -155,6 +155,8 @@ export const compose: typeof english = {
     lineSeconds: 'حدود {{seconds, number}} ثانیه روی خط',
     lineMinutes_one: 'حدود یک دقیقه روی خط',
     lineMinutes_other: 'حدود {{count, number}} دقیقه روی خط',
+    readyCount: '{{number, number}} از {{total, number}} صفحه آماده است',
+    unconfirmed: 'شاید این فکس ثبت شده باشد. تلاش دوباره از همین‌جا آن را دو بار نمی‌فرستد.',
     refused_one: '۱ فایل کنار گذاشته شد',
     refused_other: '{{count, number}} فایل کنار گذاشته شد',
     queued: 'فکس شما در راه است',
