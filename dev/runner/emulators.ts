@@ -10,8 +10,9 @@ import type { BackendOptions } from './backend';
 import { createEmulatorProject } from './emulator-project';
 
 const READY_PATTERN = /All emulators ready/;
+const RELOAD_PATTERN = /Loaded functions definitions/;
 const LOAD_FAILURE_PATTERN = /Failed to load function definition/;
-/** After start-up the CLI logs two lines a request, so only problems are printed. */
+/** After start-up the CLI logs two lines a request, so only problems and reloads are printed. */
 const PROBLEM_PATTERN = /⚠(?!.*version)|Error:|"severity":"(WARNING|ERROR)"/;
 
 function getCliArguments({ dataDirectory, shouldKeepData }: BackendOptions): string[] {
@@ -61,6 +62,7 @@ export async function startEmulators(options: BackendOptions): Promise<() => Pro
     for (const stream of [cli.stdout, cli.stderr]) {
       createInterface(stream).on('line', (line) => {
         if (!hasStarted) startupLines.push(line);
+        else if (RELOAD_PATTERN.test(line)) console.log('Reloaded the functions.');
         else if (PROBLEM_PATTERN.test(line)) console.warn(line);
         hasStarted ||= READY_PATTERN.test(line);
         if (hasStarted) resolve(true);

@@ -5,16 +5,14 @@ import * as z from 'zod';
 import { SECOND_MS } from '@/domain/limits';
 import { parseRecipients } from '@/domain/recipients';
 import type { FakeCarrier } from '@/test/carrier/fake-carrier';
+import { isPoolNumber } from '@/test/carrier/fake-numbers';
 
 import type { AdjustableClock } from '../server/adjustable-clock';
 import { type CallSummary, renderFarMachinePage } from './far-machine-page';
 import { createSampleFormTiff } from './sample-form';
 
 const inboundFaxSchema = z.object({
-  toNumber: z
-    .string()
-    .transform((text) => parseRecipients(text, 'IR').numbers[0])
-    .pipe(z.string()),
+  toNumber: z.string().transform((text) => parseRecipients(text, 'IR').numbers.at(0) ?? text),
   callerId: z.string(),
   pageCount: z.coerce.number().int().min(1).max(99).default(2),
   isComplete: z.stringbool().default(true),
@@ -40,9 +38,10 @@ export function createFarMachineRouter(carrier: FakeCarrier, clock: AdjustableCl
     return call.tiff;
   }
 
-  router.get('/', (_request, response) =>
-    response.send(renderFarMachinePage(listCalls(), clock.now())),
-  );
+  router.get('/', ({ query }, response) => {
+    const dialledNumber = z.string().optional().parse(query.dialled);
+    response.send(renderFarMachinePage(listCalls(), clock.now(), dialledNumber));
+  });
   router.get('/calls', (_request, response) => response.json(listCalls()));
   router.get('/calls/:attemptId/pages/:pageIndex', async ({ params }, response) => {
     const page = sharp(getCallTiff(params.attemptId), { page: Number(params.pageIndex) });
@@ -57,11 +56,15 @@ export function createFarMachineRouter(carrier: FakeCarrier, clock: AdjustableCl
 
   router.post('/inbound', async (request, response) => {
     const { pageCount, tiff, ...call } = inboundFaxSchema.parse(request.body);
+    if (!isPoolNumber(call.toNumber)) {
+      response.status(400).send(renderFarMachinePage(listCalls(), clock.now(), call.toNumber));
+      return;
+    }
     carrier.pushInboundFax({
       ...call,
       tiff: tiff ? Buffer.from(tiff, 'base64') : await createSampleFormTiff(pageCount),
     });
-    response.redirect(303, '/');
+    response.redirect(303, `/?dialled=${encodeURIComponent(call.toNumber)}`);
   });
 
   return router;

@@ -15,9 +15,10 @@ const STYLE_SHEET = `
   input, button { min-height: 2.75rem; box-sizing: border-box; font: inherit; }
   input { padding: 0 0.75rem; border: 1.5px solid ${outline}; border-radius: 0.75rem; background: none; }
   button { padding: 0 1.25rem; border: 0; border-radius: 2rem; font-weight: 600; color: ${onMoss}; background: ${moss}; cursor: pointer; }
-  td { padding: 0.15rem 1.5rem 0.15rem 0; }
+  td { padding: 0.15rem 0; vertical-align: top; }
+  td:first-child { padding-right: 1rem; font-weight: 600; }
   small { display: block; color: ${secondInk}; }
-  img { width: 12rem; aspect-ratio: 215 / 297; margin: 0.5rem 0.5rem 0 0; border: 1px solid ${border}; }
+  img { width: min(12rem, 45%); aspect-ratio: 215 / 297; margin: 0.5rem 0.5rem 0 0; border: 1px solid ${border}; }
   .card { display: block; margin-bottom: 0.75rem; padding: 0.75rem 1rem; border: 1px solid ${border}; border-radius: 1rem; color: inherit; background: ${card}; text-decoration: none; }
 `;
 
