@@ -5,6 +5,8 @@ import { create } from 'zustand';
 import { deviceValues } from '@/services/storage/key-registry';
 import { ignoreError } from '@/utils/ignore-error';
 
+import { useDialogStore } from './use-dialog-store';
+
 type AuthState =
   | { status: 'loading' }
   | { status: 'signed_in'; accountId: string; email?: string }
@@ -42,6 +44,8 @@ export const useAuthStore = create<AuthStore>((set, get) => ({
           authState: { status: 'signed_out', reason: status === 'loading' ? 'launch' : 'expired' },
         });
       }
+      // An open dialog would otherwise cover Sign-in, and act on the session that has ended.
+      useDialogStore.getState().closeDialog(false);
       deviceValues.deleteValues(['active-account-id']).catch(ignoreError);
     });
   },

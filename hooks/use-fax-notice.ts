@@ -28,7 +28,13 @@ export function useFaxNotice(shouldShowLiveEvents: boolean): FaxNotice | null {
     const detectEvent = createEventDetector(markServerTime());
     return archive.subscribeToChanges((entry) => {
       const event = detectEvent(entry);
-      if (event) setLiveEvent({ event, entry });
+      if (!event) return;
+      // A failure needs the user's action, so another fax's success does not replace its banner.
+      setLiveEvent((current) =>
+        current?.event === 'failed' && event !== 'failed' && current.entry.id !== entry.id
+          ? current
+          : { event, entry },
+      );
     });
   }, [archive, shouldShowLiveEvents]);
 

@@ -19,7 +19,14 @@ import { getErrorMessage } from '@/utils/error-message';
 import { JobContent } from './job-content';
 import { JobMenu } from './job-menu';
 
-function JobBanner({ actions }: { actions: JobActions }): ReactNode {
+interface JobBannerProps {
+  actions: JobActions;
+  /** Why the job on screen could not be brought up to date. */
+  refreshError: Error | null;
+  onRefresh(): void;
+}
+
+function JobBanner({ actions, refreshError, onRefresh }: JobBannerProps): ReactNode {
   const { t } = useLocale();
   const isOnline = useIsOnline();
   if (actions.error) {
@@ -37,13 +44,23 @@ function JobBanner({ actions }: { actions: JobActions }): ReactNode {
       />
     );
   }
-  return (
-    !isOnline && (
+  if (!isOnline) {
+    return (
       <Banner
         isFullWidth
         icon="cloud-off"
         title={t('job.offline')}
         message={t('job.offlineDetail')}
+      />
+    );
+  }
+  return (
+    refreshError && (
+      <Banner
+        isFullWidth
+        variant="error"
+        message={getErrorMessage(t, refreshError)}
+        action={{ label: t('common.retry'), onPress: onRefresh }}
       />
     )
   );
@@ -82,7 +99,7 @@ export function JobDetailScreen({ faxId, onClose }: JobDetailScreenProps): React
       title={t('job.title')}
       onExit={exitScreen}
       actions={fax && <JobMenu fax={fax} onDeleted={exitScreen} />}
-      banner={<JobBanner actions={actions} />}
+      banner={<JobBanner actions={actions} refreshError={fax ? error : null} onRefresh={refetch} />}
     >
       {fax && <JobContent fax={fax} actions={actions} />}
       {isMissing && (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFaxNotice } from '@/hooks/use-fax-notice';
 import { usePushMessages } from '@/hooks/use-push-messages';
 import { usePushRegistration } from '@/hooks/use-push-registration';
+import { useUnconfirmedSendToast } from '@/hooks/use-unconfirmed-send-toast';
 
 import { NoticeBanner } from './notice-banner';
 
@@ -10,6 +11,7 @@ import { NoticeBanner } from './notice-banner';
 export function NotificationHost(): ReactNode {
   const mode = usePushRegistration();
   usePushMessages(mode === 'push');
+  useUnconfirmedSendToast();
   const notice = useFaxNotice(mode === 'in_app' || mode === 'blocked');
   return notice && <NoticeBanner key={`${notice.entry.id}/${notice.event}`} notice={notice} />;
 }

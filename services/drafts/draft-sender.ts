@@ -8,6 +8,7 @@ import { buildJobContent, getJobContent, matchesJobContent } from '@/domain/draf
 import { clearRenderedPages } from '@/domain/draft/render-keys';
 import { listPendingKeys } from '@/domain/draft/render-steps';
 import type { SentEntry } from '@/domain/models/entry';
+import type { SentFax } from '@/domain/models/fax';
 
 import { getServerTime } from '../server-clock';
 import type { Session } from '../session';
@@ -97,6 +98,7 @@ export function createDraftSender(
     const conflict = conflictSchema.options.find((code) => hasErrorCode(error, code));
     if (conflict) changeDraft(store, (draft) => detachDraft(draft, conflict));
     else store.setState({ sendError: error });
+    store.setState({ hasUnconfirmedSend: true });
   }
 
   async function sendDraft(): Promise<void> {
@@ -105,7 +107,7 @@ export function createDraftSender(
     if (state.isSending || !content) return;
 
     const draft = { ...state.draft, wasSubmitted: true };
-    store.setState({ draft, isSending: true, sendError: null });
+    store.setState({ draft, isSending: true, sendError: null, hasUnconfirmedSend: false });
     try {
       // A restart before the answer must find `wasSubmitted`.
       await saveDraft(session, store);
@@ -132,18 +134,21 @@ export function createDraftSender(
     }
   }
 
+  /** On any failure the draft keeps its id, so sending it again still makes at most one fax. */
+  async function findAcceptedFax({ id, editedJob }: Draft): Promise<SentFax | null> {
+    // An edit's job exists whether or not the edit was accepted.
+    if (editedJob) return null;
+    const response = await api.call('getFax', { faxId: id }).catch(() => null);
+    return response?.fax.direction === 'sent' ? response.fax : null;
+  }
+
   async function checkUnconfirmedSend(): Promise<void> {
     const { draft, isSending } = store.getState();
-    if (!draft.wasSubmitted || draft.editedJob || isSending) return;
-    // On any failure the draft keeps its id, so sending it again still makes at most one fax.
-    const response = await api.call('getFax', { faxId: draft.id }).catch(() => null);
-    if (
-      response?.fax.direction === 'sent' &&
-      !store.getState().isSending &&
-      isCurrentDraft(draft)
-    ) {
-      completeSend(draft, getJobContent(response.fax), response.fax.entry);
-    }
+    if (!draft.wasSubmitted || isSending) return;
+    const fax = await findAcceptedFax(draft);
+    if (store.getState().isSending || !isCurrentDraft(draft)) return;
+    if (fax) completeSend(draft, getJobContent(fax), fax.entry);
+    else store.setState({ hasUnconfirmedSend: true });
   }
 
   return { sendDraft, overwriteJob, checkUnconfirmedSend };

@@ -30,7 +30,13 @@ export function replaceDraft(
   createNext: (id: string) => Draft = createDraft,
 ): Draft {
   const draft = createNext(randomUUID());
-  store.setState({ draft, uploadProgress: {}, renderErrors: {}, sendError: null });
+  store.setState({
+    draft,
+    uploadProgress: {},
+    renderErrors: {},
+    sendError: null,
+    hasUnconfirmedSend: false,
+  });
   deleteUnusedFiles(draftFiles, store, 0).catch(ignoreError);
   return draft;
 }

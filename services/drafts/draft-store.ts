@@ -17,6 +17,8 @@ export interface DraftState extends DraftWithSettings {
   renderErrors: Record<string, unknown>;
   isSending: boolean;
   sendError: unknown;
+  /** True when a send, in this run or an earlier one, ended without the server's acceptance. */
+  hasUnconfirmedSend: boolean;
   /** The id of the last draft that the server accepted. */
   sentDraftId: string | null;
 }
@@ -35,6 +37,7 @@ export function createDraftStore(): DraftStore {
     renderErrors: {},
     isSending: false,
     sendError: null,
+    hasUnconfirmedSend: false,
     sentDraftId: null,
   }));
 }

@@ -80,3 +80,16 @@ test('resending a fax that may have arrived asks first', async () => {
   expect(await screen.findByText('It may have arrived')).toBeOnTheScreen();
   expect(resendNow).not.toHaveBeenCalled();
 });
+
+test('a job whose details cannot be brought up to date shows the error', async () => {
+  const entry = createSentEntry('job', { status: 'scheduled' });
+  const getFax = jest.fn(async () => ({ fax: createFax(entry) }));
+  const sendNow = () => ({ entry: { ...entry, status: 'queued' as const, updatedAtMicros: 2 } });
+  await openJob('scheduled', null, { getFax, sendNow });
+
+  getFax.mockRejectedValue(new ApiError('timeout', ''));
+  fireEvent.press(screen.getByText('Send now'));
+  const confirmButton = screen.getAllByText('Send now').at(-1)!;
+  fireEvent.press(confirmButton);
+  expect(await screen.findByText('The server took too long to answer.')).toBeOnTheScreen();
+});
