@@ -72,7 +72,10 @@ export function followChanges(
         for (const entry of entries) newestMicros = Math.max(newestMicros, entry.updatedAtMicros);
         store.mergeEntries(entries, isCurrent ? { syncedAtMicros: newestMicros } : {});
       },
-      onError: reject,
+      onError(error) {
+        unsubscribe();
+        reject(error);
+      },
     });
     signal.addEventListener('abort', () => {
       unsubscribe();
