@@ -3,7 +3,7 @@ import { useLocale } from '@/contexts/locale-context';
 import type { Entry } from '@/domain/models/entry';
 import { getErrorMessage } from '@/utils/error-message';
 
-import { showToast } from './use-toast-store';
+import { showErrorToast, showToast } from './use-toast-store';
 
 /** Returns a function that deletes a fax and offers Undo. It shows a failure and resolves to false. */
 export function useDeleteFax(): (entry: Entry) => Promise<boolean> {
@@ -23,7 +23,7 @@ export function useDeleteFax(): (entry: Entry) => Promise<boolean> {
     try {
       await archive.deleteFax(id);
     } catch (error) {
-      showToast({ message: getErrorMessage(t, error) });
+      showErrorToast(error);
       return false;
     }
     showToast({

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useArchive } from '@/contexts/archive-context';
-import { useLocale } from '@/contexts/locale-context';
 import { useSession } from '@/contexts/session-context';
 import { createEntryFilter } from '@/domain/archive/filters';
 import { getFiltersKey } from '@/domain/archive/paging';
@@ -11,11 +10,10 @@ import { ARCHIVE_PAGE_SIZE } from '@/domain/limits';
 import type { ArchiveFilters, Entry } from '@/domain/models/entry';
 import { loadNextPage, refreshEntries } from '@/services/archive/entry-sync';
 import { findLoadedRange, isInRange } from '@/services/archive/loaded-ranges';
-import { getErrorMessage } from '@/utils/error-message';
 
 import { useEntryState } from './use-entries';
 import { useIsOnline } from './use-is-online';
-import { showToast } from './use-toast-store';
+import { showErrorToast } from './use-toast-store';
 
 export interface EntryList {
   /** The rows loaded without a gap or, while the server is unreachable, all `cachedEntries`. */
@@ -35,7 +33,6 @@ export interface EntryList {
 
 /** Pages through `listFaxes`, starting where the rows already on the device end. */
 export function useEntryList(filters: ArchiveFilters): EntryList {
-  const { t } = useLocale();
   const { api } = useSession();
   const { store } = useArchive();
   const isOnline = useIsOnline();
@@ -57,7 +54,7 @@ export function useEntryList(filters: ArchiveFilters): EntryList {
   });
   const { mutate: refresh, isPending: isRefreshing } = useMutation({
     mutationFn: () => refreshEntries(api, store, filters),
-    onError: (refreshError) => showToast({ message: getErrorMessage(t, refreshError) }),
+    onError: showErrorToast,
   });
 
   let status: EntryList['status'] = 'loading';

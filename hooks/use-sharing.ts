@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useLocale } from '@/contexts/locale-context';
 import { useSession } from '@/contexts/session-context';
 import type { Fax, ReceivedFax } from '@/domain/models/fax';
 import { getFaxFileName, shareApiFile, shareFaxPdf } from '@/services/sharing/share-fax';
-import { getErrorMessage } from '@/utils/error-message';
 
-import { showToast } from './use-toast-store';
+import { showErrorToast } from './use-toast-store';
 
 interface Sharing {
   sharePdf(fax: Fax): void;
@@ -20,10 +18,9 @@ interface Sharing {
 /** Opens the share panel on a phone, and downloads in a browser. A failure is shown as a toast. */
 export function useSharing(): Sharing {
   const session = useSession();
-  const { t } = useLocale();
   const { mutate, isPending } = useMutation({
     mutationFn: (share: () => Promise<void>) => share(),
-    onError: (error) => showToast({ message: getErrorMessage(t, error) }),
+    onError: showErrorToast,
   });
   return {
     sharePdf: (fax) => mutate(() => shareFaxPdf(session, fax)),

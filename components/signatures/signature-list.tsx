@@ -15,7 +15,7 @@ import { useLocale } from '@/contexts/locale-context';
 import { MAX_SIGNATURE_COUNT, type Signature } from '@/domain/models/signature';
 import { requestConfirmation } from '@/hooks/use-dialog-store';
 import { useDeleteSignature, useSavedSignatures } from '@/hooks/use-saved-signatures';
-import { showToast } from '@/hooks/use-toast-store';
+import { showErrorToast } from '@/hooks/use-toast-store';
 import { getErrorMessage } from '@/utils/error-message';
 import { formatDate } from '@/utils/format-date';
 
@@ -42,9 +42,7 @@ function SignatureRow({ signature, name, onSelect }: SignatureRowProps): ReactNo
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deleteSignature.mutate(signature.id, {
-      onError: (error) => showToast({ message: getErrorMessage(t, error) }),
-    });
+    deleteSignature.mutate(signature.id, { onError: showErrorToast });
   }
 
   const summary = (

@@ -22,7 +22,7 @@ const MAX_POLL_INTERVAL_MS = 10 * SECOND_MS;
 /** A fallback: a blocked delivery is also woken when its resource is released. */
 const BLOCKED_POLL_INTERVAL_MS = MINUTE_MS;
 /** Cloud Tasks schedules at most 30 days ahead, so a later time is reached in several steps. */
-export const WAKE_UP_HORIZON_MS = 29 * DAY_MS;
+const WAKE_UP_HORIZON_MS = 29 * DAY_MS;
 
 export function getCallTimeoutMs(pageCount: number): number {
   return CALL_SETUP_TIMEOUT_MS + pageCount * PAGE_TIMEOUT_MS;

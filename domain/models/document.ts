@@ -16,7 +16,7 @@ export const pageSchema = z.object({
 });
 export type Page = z.infer<typeof pageSchema>;
 
-export const documentSourceSchema = z.enum(['scan', 'file', 'text', 'forward']);
+const documentSourceSchema = z.enum(['scan', 'file', 'text', 'forward']);
 export type DocumentSource = z.infer<typeof documentSourceSchema>;
 
 /** An immutable, ordered list of pages. The same page ids always give the same document id. */

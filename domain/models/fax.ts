@@ -23,7 +23,7 @@ export const sentFaxSchema = z.object({
 });
 export type SentFax = z.infer<typeof sentFaxSchema>;
 
-export const receivedFaxSchema = z.object({
+const receivedFaxSchema = z.object({
   direction: z.literal('received'),
   entry: receivedEntrySchema,
   /** Null when the carrier's file could not be converted. */

@@ -2,7 +2,7 @@ import type { GreyImage, Size } from '../image';
 import type { Region } from './regions';
 
 /** Pixels between samples: about 1 mm. Layout analysis reads only these samples. */
-export const SAMPLE_STEP = 8;
+const SAMPLE_STEP = 8;
 
 /** Samples that are connected through their sides. */
 export interface Component {

@@ -11,7 +11,7 @@ import type { EntryState, SyncState } from './entry-store';
 import { isLiveJob } from './list-filters';
 import { truncateRanges } from './loaded-ranges';
 
-export const MAX_STORED_ROW_COUNT = 2000;
+const MAX_STORED_ROW_COUNT = 2000;
 const CHUNK_COUNT = 32;
 const MANIFEST_KEY = 'archive/manifest';
 const CHUNK_KEYS = Array.from(

@@ -16,7 +16,7 @@ function getFileName(faxId: string): string {
 }
 
 /** Resolves to null when the file is missing or damaged. */
-export async function readCachedFax({ cacheFiles }: Session, faxId: string): Promise<Fax | null> {
+async function readCachedFax({ cacheFiles }: Session, faxId: string): Promise<Fax | null> {
   try {
     const bytes = await cacheFiles.readFile(getFileName(faxId));
     return bytes && storedFaxSchema.parse(JSON.parse(new TextDecoder().decode(bytes))).fax;

@@ -90,7 +90,7 @@ export function startDraftRenderer({ api, draftFiles }: Session, store: DraftSto
     store.setState({ renderErrors });
   }
 
-  /** Forgets the upload or page that the server no longer has, so that it is made again. */
+  /** Invalidates the upload or page that has expired on the server, so that it is recreated. */
   function invalidateExpiredInput({ details }: ApiError): void {
     if (details.uploadId) uploader.invalidateUpload(String(details.uploadId));
     changeDraft(store, (draft) =>

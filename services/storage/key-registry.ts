@@ -12,8 +12,7 @@ export type AccountKey =
   | 'signatures'
   | 'pending-signatures'
   | 'recent-recipients'
-  | `notifications/${string}`
-  | `drafts/${string}`
+  | 'drafts/current'
   | `archive/${string}`;
 
 export type AccountValueStore = ValueStore<AccountKey>;

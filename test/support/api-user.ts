@@ -19,7 +19,7 @@ export interface ApiUser {
   putFile(path: string, bytes: Uint8Array): Promise<void>;
 }
 
-export function createGoogleIdentity(name = 'Test User'): GoogleIdentity {
+function createGoogleIdentity(name = 'Test User'): GoogleIdentity {
   const sub = randomUUID();
   return { sub, name, email: `${sub}@example.com` };
 }

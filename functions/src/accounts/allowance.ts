@@ -64,7 +64,7 @@ export function hasAllowance(allowance: Allowance, amount: number): boolean {
 }
 
 /** Throws `allowance_exceeded` when `amount` is more than what remains today. */
-export function assertAllowance(allowance: Allowance, amount: number): void {
+function assertAllowance(allowance: Allowance, amount: number): void {
   if (hasAllowance(allowance, amount)) return;
   const { name, limit, usedAmount, dayStartedAt } = allowance;
   throw new ApiError(

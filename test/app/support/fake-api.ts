@@ -14,7 +14,7 @@ export type FakeApiHandlers = {
   uploadBytes?(path: string, bytes: Uint8Array): void | Promise<void>;
 };
 
-export const TEST_ACCOUNT: Account = {
+const TEST_ACCOUNT: Account = {
   id: 'account-1',
   googleSub: 'google-1',
   displayName: 'Test User',

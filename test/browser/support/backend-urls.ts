@@ -7,4 +7,3 @@ export const APP_URL = getServiceUrl(basePort, 'app');
 export const API_URL = getFunctionUrl(basePort, 'api');
 export const STAND_INS_URL = getServiceUrl(basePort, 'standIns');
 export const AUTH_EMULATOR_URL = getServiceUrl(basePort, 'auth');
-export const FIRESTORE_EMULATOR_URL = getServiceUrl(basePort, 'firestore');
