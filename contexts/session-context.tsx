@@ -1,7 +1,15 @@
-import { type PropsWithChildren, type ReactNode, createContext, use, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  createContext,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 
+import { phonebook } from '@/services/contacts/phonebook';
 import { type Session, createSession } from '@/services/session';
 
 import { useServices } from './services-context';
@@ -16,6 +24,7 @@ interface SessionProviderProps extends PropsWithChildren {
 export function SessionProvider({ accountId, children }: SessionProviderProps): ReactNode {
   const services = useServices();
   const [session] = useState(() => createSession(services, accountId));
+  useEffect(() => () => phonebook.clearPickedContacts?.(), []);
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>{children}</QueryClientProvider>

@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { useArchive } from '@/contexts/archive-context';
 import { useHasUnsentDraft } from '@/contexts/draft-context';
 import { useLocale } from '@/contexts/locale-context';
 import { useServices } from '@/contexts/services-context';
 import { useSession } from '@/contexts/session-context';
+import { readPendingSignatures } from '@/services/editor/saved-signatures';
 import { unregisterDevice } from '@/services/notifications/device-registration';
 import { ignoreError } from '@/utils/ignore-error';
 
@@ -22,8 +24,16 @@ export function useAccountActions(): AccountActions {
   const { t } = useLocale();
   const { auth } = useServices();
   const session = useSession();
+  const archive = useArchive();
   const hasUnsentDraft = useHasUnsentDraft();
   const signOut = useAuthStore((store) => store.signOut);
+
+  /** Notes and signatures saved offline exist on this device alone. */
+  async function hasUnsyncedContent(): Promise<boolean> {
+    const pendingEdits = [...archive.store.getState().pendingEdits.values()];
+    if (pendingEdits.some(({ note }) => note !== undefined)) return true;
+    return (await readPendingSignatures(session)).length > 0;
+  }
 
   function endSession(): Promise<void> {
     return session.wipeLocalData().finally(() => signOut(auth));
@@ -42,11 +52,15 @@ export function useAccountActions(): AccountActions {
 
   return {
     async confirmSignOut() {
+      const isUnsynced = await hasUnsyncedContent();
+      const message = t(
+        hasUnsentDraft ? 'settings.signOut.draftMessage' : 'settings.signOut.message',
+      );
       const isConfirmed = await requestConfirmation({
         title: t('settings.signOut.question'),
-        message: t(hasUnsentDraft ? 'settings.signOut.draftMessage' : 'settings.signOut.message'),
+        message: isUnsynced ? `${message} ${t('settings.signOut.unsyncedMessage')}` : message,
         confirmLabel: t('settings.signOut.title'),
-        isDestructive: hasUnsentDraft,
+        isDestructive: hasUnsentDraft || isUnsynced,
       });
       if (isConfirmed) signOutMutation.mutate();
     },

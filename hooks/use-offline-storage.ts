@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useSession } from '@/contexts/session-context';
+import { deleteAllFiles } from '@/services/files/delete-all-files';
 
 import { FILE_URI_QUERY_KEY } from './use-file-uri';
 
@@ -27,7 +28,7 @@ export function useOfflineStorage(): OfflineStorage {
   });
   const { mutateAsync, isPending } = useMutation({
     async mutationFn() {
-      await cacheFiles.deleteFiles((await cacheFiles.listFiles()).map((file) => file.name));
+      await deleteAllFiles(cacheFiles);
       await queryClient.invalidateQueries({ queryKey: BYTE_COUNT_QUERY_KEY });
       // The URIs of the deleted files are no longer valid.
       void queryClient.resetQueries({ queryKey: [FILE_URI_QUERY_KEY] });

@@ -4,6 +4,7 @@ import { hasErrorCode, isTransientError } from '@/domain/api/errors';
 
 import { type ApiClient, createApiClient } from './api/api-client';
 import type { AppServices } from './app-services';
+import { deleteAllFiles } from './files/delete-all-files';
 import { type FileCache, createFileCache } from './files/file-cache';
 import { createLocalFileStore } from './files/local-file-store';
 import type { LocalFileStore } from './files/local-file-store.types';
@@ -75,9 +76,8 @@ export function createSession(services: AppServices, accountId: string): Session
     async wipeLocalData() {
       isWiped = true;
       await values.deleteValues(await values.listKeys(''));
-      for (const files of [draftFiles, cacheFiles]) {
-        await files.deleteFiles((await files.listFiles()).map((file) => file.name));
-      }
+      await deleteAllFiles(draftFiles);
+      await deleteAllFiles(cacheFiles);
     },
   };
 }

@@ -10,4 +10,6 @@ export interface Phonebook {
   /** Under limited access, shows the system's picker for more contacts. */
   extendAccess(): Promise<void>;
   listContactNumbers(): Promise<ContactNumber[]>;
+  /** Present where the app, and not the system, holds the contacts that the user has picked. */
+  clearPickedContacts?(): void;
 }

@@ -25,6 +25,9 @@ export const phonebook: Phonebook = {
       ...((await contactsManager?.select(['name', 'tel'], { multiple: true })) ?? []),
     );
   },
+  clearPickedContacts() {
+    pickedContacts.length = 0;
+  },
   async listContactNumbers() {
     return pickedContacts.flatMap((contact, contactIndex) =>
       contact.tel.map((numberText, numberIndex) => ({

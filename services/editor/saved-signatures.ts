@@ -15,7 +15,7 @@ export const signatureListSchema = z.array(signatureSchema);
 
 const runExclusively = pLimit(1);
 
-async function readPendingSignatures({ values }: Session): Promise<Signature[]> {
+export async function readPendingSignatures({ values }: Session): Promise<Signature[]> {
   return (await values.readValue('pending-signatures', signatureListSchema)) ?? [];
 }
 

@@ -25,8 +25,14 @@ export const createLocalFileStore: CreateLocalFileStore = (accountId, area) => {
     directory.create({ intermediates: true, idempotent: true });
     const temporaryFile = new File(Paths.cache, `${randomUUID()}.tmp`);
     const targetFile = new File(directory, name);
-    await fillFile(temporaryFile);
-    await temporaryFile.move(targetFile, { overwrite: true });
+    try {
+      await fillFile(temporaryFile);
+      await temporaryFile.move(targetFile, { overwrite: true });
+    } catch (error) {
+      // It is outside the account's directory, so neither eviction nor sign-out would delete it.
+      if (temporaryFile.exists) temporaryFile.delete();
+      throw error;
+    }
     return targetFile;
   }
 

@@ -4,7 +4,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as jobPages from '@/components/job/job-pages';
+import { phonebook } from '@/services/contacts/phonebook';
 import type { PushChannel, PushMessage } from '@/services/push-channel';
+import { createAccountValueStore } from '@/services/storage/key-registry';
+import storedSignatures from '@/test/fixtures/device-v1/pending-signatures.json';
 
 import { createFax, createSentEntry } from './support/archive-fixtures';
 import { createFakeAuth, createFakeServices } from './support/fake-services';
@@ -96,6 +99,23 @@ describe('sign-out', () => {
     await waitFor(() => expect(api.registerDeviceToken).toHaveBeenCalled());
     await confirmSignOut();
     expect(api.unregisterDeviceToken).toHaveBeenCalledWith({ pushToken: 'push-token' });
+  });
+
+  test.each([
+    ['note', 'archive/edits/fax', { note: 'Signed copy' }],
+    ['signature', 'pending-signatures', storedSignatures.value],
+  ] as const)('warns about a %s that has not been uploaded', async (_kind, key, value) => {
+    await createAccountValueStore('owner').writeValue(key, value);
+    renderApp('/settings', { services: createFakeServices({ auth: createFakeAuth('owner') }) });
+    fireEvent.press(await screen.findByText('Sign out'));
+    expect(await screen.findByText(/haven’t reached your account yet/)).toBeOnTheScreen();
+  });
+
+  test('clears the contacts that were picked in a browser', async () => {
+    phonebook.clearPickedContacts = jest.fn();
+    renderApp('/settings');
+    await confirmSignOut();
+    expect(phonebook.clearPickedContacts).toHaveBeenCalled();
   });
 
   test('warns about an unsent draft', async () => {

@@ -31,6 +31,7 @@ export const settings = {
       'The faxes saved on this device are removed. They stay in your account, and scheduled faxes still go.',
     draftMessage:
       'You have an unsent draft. Signing out deletes it, and the faxes saved on this device.',
+    unsyncedMessage: 'Some notes or signatures haven’t reached your account yet, and will be lost.',
   },
   deleteAccount: {
     title: 'Delete account',

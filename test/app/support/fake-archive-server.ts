@@ -25,7 +25,7 @@ export class FakeArchiveServer {
     for (const entry of entries) this.entries.set(entry.id, entry);
   }
 
-  /** Listeners hear of the write at the next `deliverChanges`. */
+  /** Listeners are notified of the write at the next `deliverChanges`. */
   writeEntry(entry: Entry) {
     this.timeMicros += WRITE_INTERVAL_MICROS;
     this.entries.set(entry.id, { ...entry, updatedAtMicros: this.timeMicros });
