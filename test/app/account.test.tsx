@@ -70,7 +70,12 @@ describe('notifications', () => {
   );
 
   test('a failure that was not seen yet is announced at launch', async () => {
-    const entry = createSentEntry('job', { status: 'failed', lastError: 'busy', read: false });
+    const entry = createSentEntry('job', {
+      status: 'failed',
+      deliveredCount: 0,
+      lastError: 'busy',
+      read: false,
+    });
     renderApp('/', {
       api: { listFaxes: () => ({ entries: [entry], nextCursor: null, readTimeMicros: 1 }) },
     });

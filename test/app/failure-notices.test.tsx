@@ -58,7 +58,12 @@ test('a failure banner is not replaced by the delivery of another fax', async ()
 
   const fields = { finishedAt: Date.now(), updatedAtMicros: 2 };
   const entries: Entry[] = [
-    createSentEntry('failed-job', { ...fields, status: 'failed', lastError: 'busy' }),
+    createSentEntry('failed-job', {
+      ...fields,
+      status: 'failed',
+      deliveredCount: 0,
+      lastError: 'busy',
+    }),
     createSentEntry('delivered-job', fields),
   ];
   const [, observer] = observeChanges.mock.calls[0];
