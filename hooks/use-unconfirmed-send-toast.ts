@@ -19,7 +19,7 @@ export function useUnconfirmedSendToast(): void {
     const { editedJob, conflict } = store.getState().draft;
     showToast({
       message: t(
-        editedJob || conflict ? 'compose.send.editUnconfirmed' : 'compose.send.unconfirmed',
+        editedJob || conflict ? 'compose.send.possiblyUnsaved' : 'compose.send.possiblyUnsent',
       ),
       action: { label: t('compose.send.openDraft'), onPress: () => router.navigate('/compose') },
     });

@@ -160,8 +160,8 @@ export const compose = {
     refused_one: '1 file was left out',
     refused_other: '{{count, number}} files were left out',
     queued: 'Your fax is on its way',
-    unconfirmed: 'Your fax may not have been sent.',
-    editUnconfirmed: 'Your changes to the fax may not have been saved.',
+    possiblyUnsent: 'Your fax may not have been sent.',
+    possiblyUnsaved: 'Your changes to the fax may not have been saved.',
     openDraft: 'Open draft',
     scheduled: 'Your fax will go at the time you chose',
     blockers: {

@@ -160,8 +160,8 @@ export const compose: typeof english = {
     refused_one: '۱ فایل کنار گذاشته شد',
     refused_other: '{{count, number}} فایل کنار گذاشته شد',
     queued: 'فکس شما در راه است',
-    unconfirmed: 'ممکن است فکس شما ارسال نشده باشد.',
-    editUnconfirmed: 'ممکن است تغییرهای شما در فکس ذخیره نشده باشد.',
+    possiblyUnsent: 'ممکن است فکس شما ارسال نشده باشد.',
+    possiblyUnsaved: 'ممکن است تغییرهای شما در فکس ذخیره نشده باشد.',
     openDraft: 'باز کردن پیش‌نویس',
     scheduled: 'فکس شما در زمان انتخاب‌شده فرستاده می‌شود',
     blockers: {
