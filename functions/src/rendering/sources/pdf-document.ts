@@ -23,7 +23,18 @@ interface CachedPdf extends OpenPdf {
   close(): void;
 }
 
-let cachedLibrary: WrappedPdfiumModule | null = null;
+interface PdfiumInstance {
+  library: WrappedPdfiumModule;
+  /** The callback through which PDFium reads `currentBytes`, so that no worker copies the file. */
+  readBlockPointer: number;
+}
+
+/**
+ * Empty outside `readPdf`. V8 does not count shared memory toward a garbage collection, so a
+ * long-lived reference would keep each file in memory long after its last task.
+ */
+let currentBytes: Uint8Array = new Uint8Array();
+let cachedInstance: PdfiumInstance | null = null;
 /** Stays open between tasks, so that a file's fonts are parsed once in each worker. */
 let cachedPdf: CachedPdf | null = null;
 
@@ -34,41 +45,29 @@ function isTruncated({ buffer, byteOffset, length }: Uint8Array): boolean {
   return !['startxref', 'trailer', '%%EOF'].some((keyword) => tail.includes(keyword));
 }
 
-/** Creates an FPDF_FILEACCESS, through which PDFium reads the shared bytes without a copy. */
-function createFileAccess(
-  { pdfium }: WrappedPdfiumModule,
-  bytes: Uint8Array,
-): { pointer: number; release(): void } {
-  function readBlock(
-    _userData: number,
-    offset: number,
-    outputPointer: number,
-    byteCount: number,
-  ): number {
-    pdfium.HEAPU8.set(bytes.subarray(offset, offset + byteCount), outputPointer);
+async function loadInstance(): Promise<PdfiumInstance> {
+  const library = await loadPdfium();
+  function readBlock(_userData: number, offset: number, pointer: number, length: number): number {
+    library.pdfium.HEAPU8.set(currentBytes.subarray(offset, offset + length), pointer);
     return READ_SUCCEEDED;
   }
-  const readBlockPointer = pdfium.addFunction(readBlock, 'iiiii');
-  // m_FileLen, m_GetBlock and m_Param.
-  const fields = Uint32Array.of(bytes.length, readBlockPointer, 0);
-  const pointer = pdfium.wasmExports.malloc(fields.byteLength);
-  pdfium.HEAPU8.set(new Uint8Array(fields.buffer), pointer);
-  return {
-    pointer,
-    release() {
-      pdfium.wasmExports.free(pointer);
-      pdfium.removeFunction(readBlockPointer);
-    },
-  };
+  return { library, readBlockPointer: library.pdfium.addFunction(readBlock, 'iiiii') };
 }
 
-function openPdf(library: WrappedPdfiumModule, { id, bytes }: SourceFile): CachedPdf {
+function openPdf(
+  { library, readBlockPointer }: PdfiumInstance,
+  { id, bytes }: SourceFile,
+): CachedPdf {
   if (isTruncated(bytes)) throw new ApiError('file_damaged', 'The PDF ends before its trailer');
-  const fileAccess = createFileAccess(library, bytes);
-  const documentHandle = library.FPDF_LoadCustomDocument(fileAccess.pointer, '');
+  const { malloc, free } = library.pdfium.wasmExports;
+  // An FPDF_FILEACCESS: m_FileLen, m_GetBlock and m_Param.
+  const fileAccess = Uint32Array.of(bytes.length, readBlockPointer, 0);
+  const fileAccessPointer = malloc(fileAccess.byteLength);
+  library.pdfium.HEAPU8.set(new Uint8Array(fileAccess.buffer), fileAccessPointer);
+  const documentHandle = library.FPDF_LoadCustomDocument(fileAccessPointer, '');
   if (!documentHandle) {
     const errorCode = library.FPDF_GetLastError();
-    fileAccess.release();
+    free(fileAccessPointer);
     throw errorCode === FPDF_ERR_PASSWORD || errorCode === FPDF_ERR_SECURITY
       ? new ApiError('file_password_protected', 'The PDF needs a password')
       : new ApiError('file_damaged', `PDFium could not open the file: error ${errorCode}`);
@@ -85,7 +84,7 @@ function openPdf(library: WrappedPdfiumModule, { id, bytes }: SourceFile): Cache
       library.PDFiumExt_ExitFormFillEnvironment(formHandle);
       library.PDFiumExt_CloseFormFillInfo(formInfoPointer);
       library.FPDF_CloseDocument(documentHandle);
-      fileAccess.release();
+      free(fileAccessPointer);
     },
   };
 }
@@ -95,14 +94,15 @@ export async function readPdf<Result>(
   file: SourceFile,
   read: (pdf: OpenPdf) => Result,
 ): Promise<Result> {
-  const library = (cachedLibrary ??= await loadPdfium());
+  const instance = (cachedInstance ??= await loadInstance());
+  currentBytes = file.bytes;
   let isHeapIntact = true;
   try {
     if (cachedPdf?.fileId !== file.id) {
       cachedPdf?.close();
       cachedPdf = null;
     }
-    cachedPdf ??= openPdf(library, file);
+    cachedPdf ??= openPdf(instance, file);
     return read(cachedPdf);
   } catch (error) {
     if (error instanceof ApiError) throw error;
@@ -110,8 +110,9 @@ export async function readPdf<Result>(
     if (error instanceof HeapLimitError) throw new ApiError('too_many_pixels', error.message);
     throw new ApiError('file_damaged', `PDFium aborted: ${String(error)}`);
   } finally {
-    if (!isHeapIntact || library.pdfium.HEAPU8.length > MAX_RETAINED_HEAP_BYTES) {
-      cachedLibrary = null;
+    currentBytes = new Uint8Array();
+    if (!isHeapIntact || instance.library.pdfium.HEAPU8.length > MAX_RETAINED_HEAP_BYTES) {
+      cachedInstance = null;
       cachedPdf = null;
     }
   }
