@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dist/', '<rootDir>/.cache/', '<rootDir>/dev/.data/'];
 
@@ -60,6 +62,8 @@ function createPhoneProject(platform, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     testMatch,
+    // A global lookup is slow in Jest's sandbox, and the scanner makes several for each pixel.
+    sandboxInjectedGlobals: ['Math'],
     transform: {
       [`/node_modules/(${SWC_PACKAGES.join('|')})/.+\\.(mjs|js|tsx?)$`]: ['@swc/jest', swcOptions],
     },
@@ -78,6 +82,8 @@ const APP_LOGIC_TESTS =
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default is one worker on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createNodeProject('node', {
       testMatch: [
