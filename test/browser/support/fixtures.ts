@@ -33,7 +33,7 @@ export async function signIn(page: Page, email: string): Promise<void> {
   const [popup] = await Promise.all([page.waitForEvent('popup'), signInButton.click()]);
   await popup.getByLabel('Or any email address').fill(email);
   await popup.getByRole('button', { name: 'Continue' }).click({ noWaitAfter: true });
-  await expect(signInButton).toBeHidden();
+  await signInButton.waitFor({ state: 'hidden' });
 }
 
 export const test = baseTest.extend<{ user: TestUser; uncaughtErrorCheck: void }>({
