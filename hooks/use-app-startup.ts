@@ -7,7 +7,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Vazirmatn_400Regular } from '@expo-google-fonts/vazirmatn/400Regular';
 import { Vazirmatn_600SemiBold } from '@expo-google-fonts/vazirmatn/600SemiBold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { useFonts } from 'expo-font';
+import { FontDisplay, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { useServices } from '@/contexts/services-context';
@@ -15,13 +15,20 @@ import { useServices } from '@/contexts/services-context';
 import { useAppearanceStore } from './use-appearance-store';
 import { useAuthStore } from './use-auth-store';
 
-const FONT_ASSETS = {
-  ...MaterialIcons.font,
+const TEXT_FONTS = {
   Fraunces_600SemiBold,
   Inter_400Regular,
   Inter_600SemiBold,
   Vazirmatn_400Regular,
   Vazirmatn_600SemiBold,
+};
+
+const FONT_ASSETS = {
+  ...MaterialIcons.font,
+  // Without SWAP, a browser hides text for up to three seconds while its font downloads.
+  ...Object.fromEntries(
+    Object.entries(TEXT_FONTS).map(([family, uri]) => [family, { uri, display: FontDisplay.SWAP }]),
+  ),
 };
 
 /** Loads what the first screen needs, hides the splash screen, and returns true when ready. */

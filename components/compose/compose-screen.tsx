@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
@@ -8,10 +8,12 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useDraft, useDraftState } from '@/contexts/draft-context';
 import { useLocale } from '@/contexts/locale-context';
+import { useServices } from '@/contexts/services-context';
 import { type Draft, hasDraftContent } from '@/domain/draft/draft';
 import { useComposeExit } from '@/hooks/use-compose-exit';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePageViews } from '@/hooks/use-page-views';
+import { cachePreflight } from '@/services/api/preflight';
 import { selectPageView } from '@/services/drafts/page-views';
 
 import { DraftBanners } from './draft-banners';
@@ -33,6 +35,7 @@ function openPreviewScreen(pageId: string): void {
 
 export function ComposeScreen(): ReactNode {
   const { t } = useLocale();
+  const { apiUrl } = useServices();
   const draft = useDraft();
   const isSending = useDraftState((state) => state.isSending);
   const views = usePageViews();
@@ -40,6 +43,8 @@ export function ComposeScreen(): ReactNode {
   const { closeCompose, discardDraft } = useComposeExit();
   const [chosenPageId, setChosenPageId] = useState<string>();
   const selectedPageId = isWide ? selectPageView(views, chosenPageId)?.id : undefined;
+
+  useEffect(() => cachePreflight(apiUrl, 'submitFax'), [apiUrl]);
 
   return (
     <>

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 import { ApiError } from '@/domain/api/errors';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { waitForBrowserIdle } from '@/services/browser-idle';
 
 export type DeferredChunk = typeof import('./chunk');
 
@@ -25,10 +26,8 @@ export async function loadChunk(): Promise<void> {
 export function ChunkPreloader(): null {
   const isOnline = useIsOnline();
   useEffect(() => {
-    // Safari has no requestIdleCallback.
-    const scheduleTask = globalThis.requestIdleCallback ?? setTimeout;
-    scheduleTask(() => void loadChunk());
     // Offline, the service worker answers. Without one, the next connection repeats the download.
+    void waitForBrowserIdle().then(loadChunk);
   }, [isOnline]);
   return null;
 }

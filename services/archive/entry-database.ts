@@ -4,6 +4,7 @@ import type { QueryDocumentSnapshot, Timestamp } from 'firebase/firestore';
 import { type Entry, entrySchema } from '@/domain/models/entry';
 
 import type { AppServices } from '../app-services';
+import { waitForBrowserIdle } from '../browser-idle';
 import type { EntryEdit } from './entry-store';
 
 export const MICROS_PER_MS = 1000;
@@ -40,6 +41,7 @@ export async function openEntryDatabase(
   accountId: string,
 ): Promise<EntryDatabase> {
   const firestore = await services.loadFirestore();
+  await waitForBrowserIdle();
   const sdk = await import('firebase/firestore');
   const entries = sdk.collection(firestore, 'accounts', accountId, 'entries');
 

@@ -2,6 +2,7 @@ import type { DocumentReference } from 'firebase/firestore';
 import * as z from 'zod/v3';
 
 import type { AppServices } from '../app-services';
+import { waitForBrowserIdle } from '../browser-idle';
 
 export const preferencesSchema = z.object({ notificationsEnabled: z.boolean() });
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -20,6 +21,8 @@ export async function fetchPreferences(
   services: AppServices,
   accountId: string,
 ): Promise<Preferences> {
+  // This runs at launch, where the Firestore SDK would delay the first screen.
+  await waitForBrowserIdle();
   const { getDocFromServer } = await import('firebase/firestore');
   const snapshot = await getDocFromServer(await getPreferencesRef(services, accountId));
   return snapshot.exists() ? preferencesSchema.parse(snapshot.data()) : INITIAL_PREFERENCES;

@@ -63,6 +63,8 @@ export function createApiApp(context: ServerContext): Express {
   app.use(
     cors({
       origin: context.settings.allowedOrigins,
+      // The website sends OPTIONS itself, to have a preflight cached before it is needed.
+      methods: ['GET', 'HEAD', 'POST', 'PUT', 'OPTIONS'],
       exposedHeaders: [SERVER_TIME_HEADER],
       maxAge: PREFLIGHT_MAX_AGE_SEC,
     }),
