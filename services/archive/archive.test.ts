@@ -81,7 +81,7 @@ describe('first sync', () => {
 });
 
 describe('live changes', () => {
-  test('subscribers hear of arrivals and changes, but not of paging', async () => {
+  test('subscribers are notified of arrivals and changes, but not of paging', async () => {
     await launchArchive();
     const changes: unknown[] = [];
     archive.subscribeToChanges((entry, previous) => changes.push([entry.id, previous?.note]));

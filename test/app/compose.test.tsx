@@ -11,13 +11,10 @@ import { createFax, createPage, createReceivedEntry } from './support/archive-fi
 import { createPickedFile } from './support/draft-harness';
 import type { FakeApiHandlers } from './support/fake-api';
 import { createFakePageServer, createPdfBytes } from './support/fake-page-server';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 
 jest.mock('expo-document-picker');
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function typeRecipient(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Fax number'), text);

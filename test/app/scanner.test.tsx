@@ -14,6 +14,7 @@ import { listScannedPages } from '@/services/scanner/scanned-pages';
 
 import { BLURRED_PHOTO, SHARP_PHOTO, fakeCamera } from './support/fake-camera';
 import { writePhotoFile } from './support/fake-image-manipulator';
+import { pressButton } from './support/press-button';
 import { renderApp } from './support/render-app';
 
 jest.mock('expo-camera', () => jest.requireActual('./support/fake-camera'));
@@ -23,11 +24,6 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCaptu
 beforeEach(() => {
   Object.assign(fakeCamera, { isGranted: true, photo: SHARP_PHOTO });
 });
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, busy: false, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
 
 async function layOutView(testId: string) {
   fireEvent(await screen.findByTestId(testId), 'layout', {

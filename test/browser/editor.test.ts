@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { WIDE_LAYOUT_MIN_WIDTH } from '@/constants/layout';
 import { renderPdfPage } from '@/functions/src/rendering/sources/pdf-page';
 
-import { getPageTile } from './support/compose';
+import { getButton, getPageTile } from './support/compose';
 import { FAKE_CAMERA_OPTIONS, scanPages, writeFakeCameraVideo } from './support/fake-camera';
 import { readCallPage } from './support/far-machine';
 import { expect, test } from './support/fixtures';
@@ -26,10 +26,6 @@ const TEXT_CENTER = { x: 70, y: 185 };
 const PRINT_END_Y = 160;
 const BAND_BOUNDARY_Y = 215;
 const MAX_ERROR_MM = 1;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getPageImage(page: Page) {
   // Two images exist while the server's page replaces the local preview.

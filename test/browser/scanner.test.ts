@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getPageTile, getSendButton, typeRecipient } from './support/compose';
+import { getButton, getPageTile, getSendButton, typeRecipient } from './support/compose';
 import {
   FAKE_CAMERA_OPTIONS,
   PRINT_BOX,
@@ -24,10 +24,6 @@ const PRINT_BOUNDS = {
   bottom: PRINT_BOX.top + PRINT_BOX.height,
 };
 const MAX_CROP_ERROR_MM = 3;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Collects each status that the page shows, in order, however briefly. */
 function recordStatuses(page: Page) {

@@ -1,5 +1,9 @@
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export function getRecipientField(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Fax number' });
 }
