@@ -14,6 +14,8 @@ export type RecipientProblemReason =
   | 'missing_area_code'
   /** The groups are in right-to-left display order, with the area code last. */
   | 'reversed'
+  /** Such as a letterhead line with both a telephone and a fax number. */
+  | 'several_numbers'
   | 'extension'
   | 'range'
   /** A spreadsheet turned the number into a decimal, such as 2.18878E+09. */
@@ -35,6 +37,7 @@ export type ParsedRecipient = { number: string } | Rejection;
 const LEADING_LABEL = /^[^\d+]+/;
 /** A letter that touches the last digit may be a mistyped digit, so it is not a label. */
 const TRAILING_LABEL = /(\d)[ .)\]>"'”’»][^\d+]*$/;
+const INNER_LABEL = /\p{L}[^\d+]*/u;
 const SPREADSHEET_DECIMAL = /^\+?\d+(\.0{1,2}|(\.\d+)?e\+?\d+)$/i;
 const EXTENSION_SUFFIX =
   /^(.*\d)[ (,;،-]*(?:ext(?:ension|n)?|x|p|w|داخل[یي]|#|\*|,,|\()[ .:=]*\d{1,6}$/i;
@@ -91,13 +94,23 @@ function findReversedNumber(text: string, country?: CountryCode): PhoneNumber | 
   return isPrefixLast ? parseValidNumber(reversedText, country) : null;
 }
 
+function findEmbeddedNumbers(text: string, country?: CountryCode): PhoneNumber[] {
+  return text
+    .split(INNER_LABEL)
+    .flatMap(
+      (part) =>
+        findReversedNumber(part, country) ??
+        parseTehranNumber(part, country) ??
+        findPhoneNumbersInText(part, country).map((match) => match.number),
+    );
+}
+
 function explainInvalidNumber(text: string, country?: CountryCode): Rejection {
   const tehranNumber = parseTehranNumber(text, country);
   if (tehranNumber) return reject('missing_area_code', [tehranNumber]);
 
-  // For example a letterhead line with both a telephone and a fax number.
-  const embeddedNumbers = findPhoneNumbersInText(text, country).map((match) => match.number);
-  if (embeddedNumbers.length > 1) return reject('invalid', embeddedNumbers);
+  const embeddedNumbers = findEmbeddedNumbers(text, country);
+  if (embeddedNumbers.length > 1) return reject('several_numbers', embeddedNumbers);
 
   const lengthError = validatePhoneNumberLength(text, country);
   if (lengthError === 'TOO_LONG') return reject('too_long');

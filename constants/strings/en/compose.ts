@@ -50,6 +50,7 @@ export const compose = {
       too_long: 'It has too many digits.',
       missing_area_code: 'Start with the area code.',
       reversed: 'The area code seems to be at the end.',
+      several_numbers: 'This holds more than one number. Choose the fax.',
       extension: 'A fax can’t dial an extension.',
       range: 'This is a range of numbers. Choose one.',
       spreadsheet_format: 'A spreadsheet has rounded this number. Copy it again as text.',

@@ -49,6 +49,7 @@ export const compose: typeof english = {
       too_long: 'تعداد رقم‌ها زیاد است.',
       missing_area_code: 'شماره را با پیش‌شمارهٔ شهر بنویسید.',
       reversed: 'به نظر می‌رسد پیش‌شماره در انتها آمده است.',
+      several_numbers: 'این متن چند شماره دارد. شمارهٔ فکس را انتخاب کنید.',
       extension: 'فکس نمی‌تواند شمارهٔ داخلی بگیرد.',
       range: 'این چند شمارهٔ پشت سر هم است. یکی را انتخاب کنید.',
       spreadsheet_format:
