@@ -6,6 +6,7 @@ import { useLocale } from '@/contexts/locale-context';
 import { useSession } from '@/contexts/session-context';
 import type { Delivery } from '@/domain/models/delivery';
 import type { SentEntry } from '@/domain/models/entry';
+import { ignoreError } from '@/utils/ignore-error';
 
 import { requestConfirmation } from './use-dialog-store';
 import { showToast } from './use-toast-store';
@@ -36,7 +37,11 @@ export function useJobActions(faxId: string, deliveries: Delivery[]): JobActions
     reset,
   } = useMutation({
     mutationFn: (sendRequest: JobRequest) => sendRequest(),
-    onSuccess: ({ entry }) => archive.putEntry(entry),
+    async onSuccess({ entry }) {
+      archive.putEntry(entry);
+      // The buttons stay disabled until the recipients show their new status.
+      await archive.loadFax(faxId).catch(ignoreError);
+    },
   });
 
   async function cancelJob(deliveryId?: string): Promise<void> {

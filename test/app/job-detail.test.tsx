@@ -12,11 +12,7 @@ import { createFax, createSentEntry } from './support/archive-fixtures';
 import type { FakeApiHandlers } from './support/fake-api';
 import { renderApp } from './support/render-app';
 
-async function openJob(
-  status: DeliveryStatus,
-  lastError: DeliveryError | null = null,
-  api: FakeApiHandlers = {},
-) {
+function createJob(status: DeliveryStatus, lastError: DeliveryError | null) {
   const fax = createFax(createSentEntry('job', { status, lastError })) as SentFax;
   fax.deliveries = [
     {
@@ -30,6 +26,15 @@ async function openJob(
       pagesSent: 0,
     },
   ];
+  return fax;
+}
+
+async function openJob(
+  status: DeliveryStatus,
+  lastError: DeliveryError | null = null,
+  api: FakeApiHandlers = {},
+) {
+  const fax = createJob(status, lastError);
   renderApp('/job/job', { api: { getFax: () => ({ fax }), ...api } });
   await screen.findByText('Recipients');
 }
@@ -70,6 +75,20 @@ test('retrying a resend that timed out repeats its requestId', async () => {
   await waitFor(() => expect(resendNow).toHaveBeenCalledTimes(2));
   expect(resendNow.mock.calls[0][0].requestId).toEqual(expect.any(String));
   expect(resendNow.mock.calls[1]).toEqual(resendNow.mock.calls[0]);
+});
+
+test('Resend stays disabled until the job has been read again', async () => {
+  const failedJob = createJob('failed', 'busy');
+  const entry = { ...failedJob.entry, status: 'queued' as const };
+  entry.updatedAtMicros += 1;
+  const getFax = jest.fn().mockResolvedValue({ fax: failedJob });
+  await openJob('failed', 'busy', { getFax, resendNow: () => ({ entry }) });
+  getFax.mockReturnValue(new Promise(() => {}));
+
+  fireEvent.press(screen.getByText('Resend now'));
+
+  await screen.findByText('Queued');
+  expect(screen.getByRole('button', { name: /^Resend now/ })).toBeDisabled();
 });
 
 test('resending a fax that may have arrived asks first', async () => {
