@@ -67,6 +67,12 @@ test('a sent row shows page progress and the delivered count', async () => {
   expect(screen.getByText('2 pages · 2 of 3 delivered')).toBeOnTheScreen();
 });
 
+test('a fax delivered on a later day than it was submitted shows that day', async () => {
+  const job = createSentEntry('job', { finishedAt: new Date(2026, 6, 25, 9).getTime() });
+  renderApp('/sent', new FakeArchiveServer([job]));
+  expect(await screen.findByText(/^Delivered · 25 Jul/)).toBeOnTheScreen();
+});
+
 test('without a caller ID the sender is unknown, and Reply asks for a number', async () => {
   renderApp('/fax/a', new FakeArchiveServer([createReceivedEntry('a', { numbers: [] })]));
   expect(await screen.findByText('Unknown sender')).toBeOnTheScreen();
