@@ -48,7 +48,8 @@ async function runDevStack(): Promise<void> {
     shouldWatch: true,
   });
   try {
-    await seedSampleAccount(basePort);
+    // The sample account has live jobs, which a real carrier would dial.
+    if (!process.env.FAX_CARRIER) await seedSampleAccount(basePort);
     printAddresses(basePort);
     const expo = spawnExpoCli([
       'start',
