@@ -20,12 +20,16 @@ async function typeRecipient(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Fax number'), text);
 }
 
-async function composeFax(pageCount: number, api?: FakeApiHandlers) {
-  const app = renderApp('/compose', { api: { ...createFakePageServer().handlers, ...api } });
+async function attachPdf(pageCount: number) {
   const assets = [createPickedFile('form.pdf', createPdfBytes(pageCount))];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
-  await typeRecipient('021 8877 6655');
   await pressButton('File');
+}
+
+async function composeFax(pageCount: number, api?: FakeApiHandlers) {
+  const app = renderApp('/compose', { api: { ...createFakePageServer().handlers, ...api } });
+  await typeRecipient('021 8877 6655');
+  await attachPdf(pageCount);
   await screen.findByText(/on the line/);
   return app;
 }
@@ -52,6 +56,29 @@ test.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.queryAllByText('Try again')).toHaveLength(retryButtonCount);
   expect(screen.getByLabelText('Page 1')).toBeOnTheScreen();
+});
+
+test('a send whose answer was lost says that it may have been accepted', async () => {
+  await composeFax(1, { submitFax: () => Promise.reject(new ApiError('offline', '')) });
+  await pressButton('Send');
+  expect(await screen.findByText(/^We may already have this fax/)).toBeOnTheScreen();
+});
+
+test('a long file shows how many of its pages are ready', async () => {
+  const { handlers } = createFakePageServer();
+  const renderPages = jest
+    .fn(() => new Promise<never>(() => {}))
+    .mockImplementationOnce(handlers.renderPages);
+  renderApp('/compose', { api: { ...handlers, renderPages } });
+  await attachPdf(40);
+  expect(await screen.findByText('1 of 40 pages ready')).toBeOnTheScreen();
+});
+
+test('submitting an invalid number in Persian digits shows its error at once', async () => {
+  renderApp('/compose');
+  await typeRecipient('۱۲');
+  fireEvent(screen.getByLabelText('Fax number'), 'submitEditing');
+  expect(screen.getByText('Invalid fax number')).toBeOnTheScreen();
 });
 
 test('a blank page is flagged', async () => {
