@@ -75,9 +75,13 @@ export function setPageText(draft: Draft, pageId: string, sourceId: string, text
   if (!page) return addSource(draft, source, pageId);
 
   const changedDraft = replaceSource(draft, page.sourceId, source);
-  const hasFirstPage = changedDraft.pages.some((other) => other.sourceId === sourceId && other.sourcePageIndex === 0);
+  const hasFirstPage = changedDraft.pages.some(
+    (other) => other.sourceId === sourceId && other.sourcePageIndex === 0,
+  );
   // Only a text's first page outlasts every page count, so `pageId` replaces a removed one.
-  return hasFirstPage ? changedDraft : changePage(changedDraft, pageId, (changed) => ({ ...changed, sourcePageIndex: 0 }));
+  return hasFirstPage
+    ? changedDraft
+    : changePage(changedDraft, pageId, (changed) => ({ ...changed, sourcePageIndex: 0 }));
 }
 
 /** Lists each page of a newly counted source. A missing page follows the one before it. */

@@ -142,6 +142,24 @@ test('a device clock that is 3 hours slow cannot schedule a time that has passed
   await expect(page.getByRole('button', { name: 'Set time' })).toBeDisabled();
 });
 
+test('a scheduled draft keeps its instant when the device changes zone', async ({
+  browser,
+  context,
+  page,
+  user: _user,
+}) => {
+  await composeTextFax(page, TEST_NUMBERS.ok.number);
+  await scheduleDraft(page, 10 * HOUR_MS);
+  await expect(page.getByRole('button', { name: 'in 10 hours · UTC+03:30' })).toBeVisible();
+
+  const storageState = await context.storageState({ indexedDB: true });
+  const tokyoPage = await browser.newPage({ storageState, timezoneId: 'Asia/Tokyo' });
+  await tokyoPage.goto('/compose');
+
+  await expect(tokyoPage.getByRole('button', { name: 'in 10 hours · UTC+09:00' })).toBeVisible();
+  await tokyoPage.close();
+});
+
 test.describe('in a zone with daylight saving time', () => {
   test.use({ timezoneId: 'Europe/Berlin' });
 
