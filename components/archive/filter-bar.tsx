@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DateRangeForm } from '@/components/deferred/screens';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
@@ -13,7 +14,6 @@ import type { ArchiveFilters, EntryStatus } from '@/domain/models/entry';
 import { useServerTime } from '@/hooks/use-server-time';
 
 import { formatDateRange } from './date-range';
-import { DateRangeForm } from './date-range-form';
 
 const FILTER_NAMES = ['direction', 'dates', 'status'] as const;
 type FilterName = (typeof FILTER_NAMES)[number];

@@ -1,5 +1,6 @@
 // The components that the website downloads after its first screen. They form one chunk, because
 // Metro moves any module that two chunks share into a file that loads before the first screen.
+export { DateRangeForm } from '@/components/archive/date-range-form';
 export { ComposeScreen } from '@/components/compose/compose-screen';
 export { PreviewScreen } from '@/components/compose/preview-screen';
 export { TextScreen } from '@/components/compose/text-screen';

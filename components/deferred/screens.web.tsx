@@ -12,34 +12,40 @@ function requestChunk(): void {
   void loadChunk();
 }
 
+function PendingContent(): ReactNode {
+  const error = useChunkStore((state) => state.error);
+  useEffect(() => requestChunk(), []);
+  return error ? <ErrorState error={error} onRetry={requestChunk} /> : <LoadingState />;
+}
+
 /** Has the frame of a screen, so that the way back works while the chunk is missing. */
 function PendingScreen(): ReactNode {
   const { t } = useLocale();
-  const error = useChunkStore((state) => state.error);
-  useEffect(() => requestChunk(), []);
   return (
     <Screen variant="back" title={t('common.loading')}>
-      {error ? <ErrorState error={error} onRetry={requestChunk} /> : <LoadingState />}
+      <PendingContent />
     </Screen>
   );
 }
 
 /** `React.lazy` would show its fallback once even for a preloaded chunk, and cannot retry. */
-function deferScreen<Props extends object>(
-  selectScreen: (chunk: DeferredChunk) => ComponentType<Props>,
+function deferComponent<Props extends object>(
+  selectComponent: (chunk: DeferredChunk) => ComponentType<Props>,
+  Fallback: ComponentType = PendingScreen,
 ): ComponentType<Props> {
-  return function DeferredScreen(props) {
+  return function DeferredComponent(props) {
     const chunk = useChunkStore((state) => state.chunk);
-    return chunk ? createElement(selectScreen(chunk), props) : <PendingScreen />;
+    return chunk ? createElement(selectComponent(chunk), props) : <Fallback />;
   };
 }
 
-export const AdjustScreen = deferScreen((chunk) => chunk.AdjustScreen);
-export const ComposeScreen = deferScreen((chunk) => chunk.ComposeScreen);
-export const FaxViewerScreen = deferScreen((chunk) => chunk.FaxViewerScreen);
-export const JobDetailScreen = deferScreen((chunk) => chunk.JobDetailScreen);
-export const PageEditorScreen = deferScreen((chunk) => chunk.PageEditorScreen);
-export const PreviewScreen = deferScreen((chunk) => chunk.PreviewScreen);
-export const ScannerScreen = deferScreen((chunk) => chunk.ScannerScreen);
-export const SettingsScreen = deferScreen((chunk) => chunk.SettingsScreen);
-export const TextScreen = deferScreen((chunk) => chunk.TextScreen);
+export const AdjustScreen = deferComponent((chunk) => chunk.AdjustScreen);
+export const ComposeScreen = deferComponent((chunk) => chunk.ComposeScreen);
+export const FaxViewerScreen = deferComponent((chunk) => chunk.FaxViewerScreen);
+export const JobDetailScreen = deferComponent((chunk) => chunk.JobDetailScreen);
+export const PageEditorScreen = deferComponent((chunk) => chunk.PageEditorScreen);
+export const PreviewScreen = deferComponent((chunk) => chunk.PreviewScreen);
+export const ScannerScreen = deferComponent((chunk) => chunk.ScannerScreen);
+export const SettingsScreen = deferComponent((chunk) => chunk.SettingsScreen);
+export const TextScreen = deferComponent((chunk) => chunk.TextScreen);
+export const DateRangeForm = deferComponent((chunk) => chunk.DateRangeForm, PendingContent);
