@@ -1,6 +1,6 @@
 import { useLocale } from '@/contexts/locale-context';
 import { findContactName } from '@/domain/contacts';
-import { formatFaxNumber } from '@/utils/format-number';
+import { formatFaxNumber, isolateName } from '@/utils/format-number';
 
 import { usePhonebook } from './use-phonebook';
 import { useDefaultCountry } from './use-send-defaults';
@@ -19,7 +19,8 @@ export function useNumberLabel(number: string | undefined): NumberLabel {
   const index = usePhonebook().data?.index;
   if (!number) return { contactName: null, formattedNumber: '', label: t('common.unknownSender') };
 
-  const contactName = index ? findContactName(index, number, country) : null;
+  const storedName = index && findContactName(index, number, country);
+  const contactName = storedName ? isolateName(storedName) : null;
   const formattedNumber = formatFaxNumber(number, language, country);
   return { contactName, formattedNumber, label: contactName ?? formattedNumber };
 }

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/contexts/color-scheme-context';
 import { useLocale } from '@/contexts/locale-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -29,6 +30,14 @@ export function Stepper({
   const { t } = useLocale();
   const previousStep = steps.findLast((step) => step < value) ?? value;
   const nextStep = steps.find((step) => step > value) ?? value;
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? valueLabel : undefined);
+
+  function selectStep(step: number): void {
+    setHasChanged(true);
+    onValueChange(step);
+  }
+
   return (
     <View style={styles.container}>
       <IconButton
@@ -36,7 +45,7 @@ export function Stepper({
         color="good"
         label={t('common.decrease', { name: label })}
         isDisabled={previousStep === value}
-        onPress={() => onValueChange(previousStep)}
+        onPress={() => selectStep(previousStep)}
       />
       <Text variant="label" isCentered aria-live="polite" style={styles.value}>
         {valueLabel}
@@ -46,7 +55,7 @@ export function Stepper({
         color="good"
         label={t('common.increase', { name: label })}
         isDisabled={nextStep === value}
-        onPress={() => onValueChange(nextStep)}
+        onPress={() => selectStep(nextStep)}
       />
     </View>
   );

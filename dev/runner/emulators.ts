@@ -26,6 +26,15 @@ function getCliArguments({ dataDirectory, shouldKeepData }: BackendOptions): str
   ];
 }
 
+/** Stopped during a reload, the CLI leaves the process that was listing the functions. */
+function terminateProcessGroup(leaderPid: number): void {
+  try {
+    process.kill(-leaderPid);
+  } catch {
+    // The group is already empty.
+  }
+}
+
 /** Resolves, once the emulators are ready, to the function that stops them. */
 export async function startEmulators(options: BackendOptions): Promise<() => Promise<void>> {
   const project = await createEmulatorProject(options);
@@ -52,6 +61,7 @@ export async function startEmulators(options: BackendOptions): Promise<() => Pro
   async function stopEmulators(): Promise<void> {
     interruptCli();
     await cliExited;
+    terminateProcessGroup(Number(cli.pid));
     await project.dispose();
     rmSync(temporaryDirectory, { recursive: true, force: true });
   }
