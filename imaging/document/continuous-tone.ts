@@ -1,5 +1,5 @@
 import type { GreyImage } from '../image';
-import type { Region } from './regions';
+import { type Region, sliceRows } from './regions';
 import { type Component, convertToPixelRegion, findComponents } from './sample-grid';
 
 const MIN_PAPER_LEVEL = 248;
@@ -51,7 +51,7 @@ export function findContinuousToneRegions(page: GreyImage, samples: GreyImage): 
     pixels[index + width] < MIN_PAPER_LEVEL &&
     pixels[index + width + 1] < MIN_PAPER_LEVEL;
   const rule = { minSampleCount: MIN_SAMPLE_COUNT, isSeed: isCovered, isMember: isCovered };
-  return findComponents({ width, height: samples.height - 1 }, rule)
+  return findComponents(sliceRows(samples, 0, samples.height - 1), rule)
     .filter((component) => isContinuousTone(samples, component))
     .map(({ bounds }) =>
       convertToPixelRegion({ ...bounds, width: bounds.width + 1, height: bounds.height + 1 }, page),

@@ -1,4 +1,4 @@
-import type { GreyImage, Size } from '../image';
+import { type GreyImage, type Size, WHITE } from '../image';
 import type { Region } from './regions';
 
 /** Pixels between samples: about 1 mm. Layout analysis reads only these samples. */
@@ -43,7 +43,11 @@ function getBounds(sampleIndexes: Int32Array, width: number): Region {
   return { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
-export function findComponents({ width, height }: Size, rule: ComponentRule): Component[] {
+/** A white sample is never a seed, which spares `rule` most of a page. */
+export function findComponents(
+  { width, height, pixels }: GreyImage,
+  rule: ComponentRule,
+): Component[] {
   const sampleCount = width * height;
   const isVisited = new Uint8Array(sampleCount);
   const queue = new Int32Array(sampleCount);
@@ -57,7 +61,7 @@ export function findComponents({ width, height }: Size, rule: ComponentRule): Co
   }
 
   for (let seedIndex = 0; seedIndex < sampleCount; seedIndex++) {
-    if (isVisited[seedIndex] || !rule.isSeed(seedIndex)) continue;
+    if (pixels[seedIndex] === WHITE || isVisited[seedIndex] || !rule.isSeed(seedIndex)) continue;
     const queueStart = queueLength;
     enqueueMember(seedIndex, seedIndex);
     for (let position = queueStart; position < queueLength; position++) {

@@ -1,5 +1,6 @@
 import { countBlackPixels } from '@/imaging/document/regions';
-import type { GreyImage } from '@/imaging/image';
+import { RunScanner } from '@/imaging/document/runs';
+import { type GreyImage, WHITE } from '@/imaging/image';
 
 import { encodeGroup4 } from './formats/group4-encoder';
 import { SIDE_MARGIN } from './page-layout';
@@ -17,21 +18,26 @@ export interface EncodedPage {
   hasMarginInk: boolean;
 }
 
+function hasMarginInk({ width, pixels }: GreyImage): boolean {
+  const scanner = new RunScanner(pixels);
+  const hasInk = (index: number): boolean =>
+    scanner.findRunEnd(WHITE, index, index + SIDE_MARGIN) < index + SIDE_MARGIN;
+  for (let rowOffset = 0; rowOffset < pixels.length; rowOffset += width) {
+    if (hasInk(rowOffset) || hasInk(rowOffset + width - SIDE_MARGIN)) return true;
+  }
+  return false;
+}
+
 /** `page` must be bilevel and of FAX_PAGE_SIZE. */
 export function encodePage(page: GreyImage): EncodedPage {
   const { width, height } = page;
   const wholePage = { left: 0, top: 0, width, height };
-  const margins = [0, width - SIDE_MARGIN].map((left) => ({
-    ...wholePage,
-    left,
-    width: SIDE_MARGIN,
-  }));
   const data = encodeGroup4(page);
   return {
     data,
     isBlank:
       data.length <= MAX_BLANK_PAGE_BYTES &&
       countBlackPixels(page, wholePage) <= MAX_BLANK_PAGE_PIXELS,
-    hasMarginInk: margins.some((margin) => countBlackPixels(page, margin) > 0),
+    hasMarginInk: hasMarginInk(page),
   };
 }
