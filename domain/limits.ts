@@ -29,3 +29,5 @@ export const API_TIMEOUT_MS = 20 * SECOND_MS;
 export const UPLOAD_CHUNK_BYTES = 256 * 1024;
 /** The most pages that one `renderPages` call returns. */
 export const MAX_RENDER_BATCH_SIZE = 16;
+/** The most render calls that a draft makes at once. */
+export const MAX_PARALLEL_RENDER_CALLS = 2;

@@ -16,7 +16,7 @@ import {
   listPendingKeys,
   planRenderSteps,
 } from '@/domain/draft/render-steps';
-import { DAY_MS, SECOND_MS } from '@/domain/limits';
+import { DAY_MS, MAX_PARALLEL_RENDER_CALLS, SECOND_MS } from '@/domain/limits';
 
 import type { ApiClient } from '../api/api-client';
 import { getServerTime } from '../server-clock';
@@ -24,7 +24,6 @@ import type { Session } from '../session';
 import { createUploader } from '../uploads/uploader';
 import { type DraftStore, changeDraft } from './draft-store';
 
-const MAX_PARALLEL_CALL_COUNT = 2;
 const TYPING_DEBOUNCE_MS = 500;
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -48,7 +47,7 @@ async function callServer(api: ApiClient, step: RenderStep): Promise<CallRespons
  * function that stops it.
  */
 export function startDraftRenderer({ api, draftFiles }: Session, store: DraftStore): () => void {
-  const limitCalls = pLimit(MAX_PARALLEL_CALL_COUNT);
+  const limitCalls = pLimit(MAX_PARALLEL_RENDER_CALLS);
   const runningKeys = new Set<string>();
   const failureCountByKey = new Map<string, number>();
   const timers = new Set<ReturnType<typeof setTimeout>>();

@@ -1,8 +1,10 @@
 // Runs the production page pipeline without the API or a database.
 import { randomUUID } from 'node:crypto';
 
+import pLimit from 'p-limit';
+
 import { ApiError } from '@/domain/api/errors';
-import { MAX_RENDER_BATCH_SIZE } from '@/domain/limits';
+import { MAX_PARALLEL_RENDER_CALLS, MAX_RENDER_BATCH_SIZE } from '@/domain/limits';
 import type { Rotation } from '@/domain/models/primitives';
 import { renderFile } from '@/functions/src/rendering/render-file';
 import { assertByteCount } from '@/functions/src/rendering/render-limits';
@@ -12,7 +14,7 @@ import { createSourceFile } from '@/functions/src/rendering/source-file';
 
 import { retryWhileBusy } from './page-retry';
 
-/** Renders the first page and then the rest in batches, as the app does. */
+/** Renders the first page and then the rest in overlapping batches, as the app does. */
 export async function convertAttachment(
   renderer: Renderer,
   bytes: Uint8Array,
@@ -20,25 +22,31 @@ export async function convertAttachment(
 ) {
   assertByteCount(bytes.length);
   const file = createSourceFile(randomUUID(), [bytes]);
-  const { pages, sourcePageCount } = await retryWhileBusy(() =>
-    renderFile(renderer, file, {
-      rotation,
-      firstPageIndex: 0,
-      pageLimit: 1,
-    }),
-  );
-  onFirstPage?.();
-  while (pages.length < sourcePageCount) {
-    const batch = await retryWhileBusy(() =>
-      renderFile(renderer, file, {
-        rotation,
-        firstPageIndex: pages.length,
-        pageLimit: MAX_RENDER_BATCH_SIZE,
-      }),
+  const limitCalls = pLimit(MAX_PARALLEL_RENDER_CALLS);
+
+  function renderPages(firstPageIndex: number, pageLimit: number) {
+    return retryWhileBusy(() =>
+      limitCalls(() => renderFile(renderer, file, { rotation, firstPageIndex, pageLimit })),
     );
-    pages.push(...batch.pages);
   }
-  return pages;
+
+  /** A slow file returns fewer pages than requested, so a batch may take several calls. */
+  async function renderBatch(firstPageIndex: number, pageCount: number) {
+    const pages = [];
+    while (pages.length < pageCount) {
+      const result = await renderPages(firstPageIndex + pages.length, pageCount - pages.length);
+      pages.push(...result.pages);
+    }
+    return pages;
+  }
+
+  const { pages, sourcePageCount } = await renderPages(0, 1);
+  onFirstPage?.();
+  const batches = [];
+  for (let index = pages.length; index < sourcePageCount; index += MAX_RENDER_BATCH_SIZE) {
+    batches.push(renderBatch(index, Math.min(MAX_RENDER_BATCH_SIZE, sourcePageCount - index)));
+  }
+  return pages.concat(...(await Promise.all(batches)));
 }
 
 export async function convertReceivedTiff(renderer: Renderer, bytes: Uint8Array) {
