@@ -38,8 +38,7 @@ export function createWorkerPool(
     // A worker that blocks between tasks cannot free the buffers of the last one.
     atomics: 'disabled',
     // A small young generation makes V8 free discarded page buffers sooner.
-    // Below 12 MB, the extra collections slow rendering.
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    resourceLimits: { maxYoungGenerationSizeMb: 3 },
   });
   // Tasks queue here and not in piscina, so that TASK_TIMEOUT_MS excludes the wait.
   const limitConcurrency = pLimit(workerCount);
