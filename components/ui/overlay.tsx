@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +32,8 @@ export function Overlay({
   const colors = useColors();
   const { direction } = useLocale();
   const insets = useSafeAreaInsets();
+  // On the web, the end of a fade-out would take the focus from a field clicked meanwhile.
+  const shouldSkipFade = Platform.OS === 'web' && !isVisible;
   return (
     <Modal
       transparent
@@ -40,7 +42,7 @@ export function Overlay({
       aria-label={label}
       visible={isVisible}
       // A fade moves nothing, so it also suits reduced motion.
-      animationType="fade"
+      animationType={shouldSkipFade ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
       onDismiss={onDismiss}
